@@ -1,0 +1,23 @@
+/** Every error that the API can answer with, and its HTTP status. The app translates the code. */
+export const ERROR_STATUS = {
+  invalidRequest: 400,
+  emptyText: 400,
+  textTooLong: 400,
+  invalidImage: 400,
+  forbidden: 403,
+  notFound: 404,
+  shareGone: 410,
+  tooLarge: 413,
+  tooManyItems: 422,
+  linkOnly: 422,
+  noFood: 422,
+  noSafeMeal: 422,
+  noRecipe: 422,
+  rateLimited: 429,
+  dailyLimit: 429,
+  internal: 500,
+  unreadableReply: 502,
+  busy: 503,
+  sharesUnavailable: 503,
+  timeout: 504,
+};

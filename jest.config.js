@@ -1,0 +1,41 @@
+// The app's tests, run once as iOS and once as Android. Node's own runner takes the rest.
+const APP_TESTS = [
+  'acceptance',
+  'screens',
+  'components',
+  'store',
+  'services',
+  'database',
+  'i18n',
+  'theme',
+];
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@?expo',
+  '@kingstinct',
+  '@shopify/flash-list',
+  'make-plural',
+  'nanoid',
+];
+
+function project(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: APP_TESTS.map((folder) => `<rootDir>/__tests__/${folder}/**/*.test.js`),
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupJest.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+export default { projects: [project('ios'), project('android')], testTimeout: 60_000 };
