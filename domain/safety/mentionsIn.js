@@ -1,0 +1,53 @@
+import { wholeWords } from './searchable.js';
+import { findFoodWords, findFreeOfLabels } from './wordList.js';
+
+function isWithin(span, { start, end }) {
+  return span.start <= start && end <= span.end;
+}
+
+/** The one food after a label, so that "gluten-free bread and beer" leaves the beer alone. */
+function foodAfter(label, folded, matches) {
+  const { end } = wholeWords(folded, label);
+  const next = wholeWords(folded, { start: end, end: folded[end] === ' ' ? end + 1 : end });
+  const begun = matches.filter(({ start }) => label.end <= start && start <= next.end);
+  return { start: label.end, end: Math.max(label.end, ...begun.map((match) => match.end)) };
+}
+
+function foodBefore(label, folded, matches) {
+  const { start } = wholeWords(folded, label);
+  const previous = wholeWords(folded, { start: start - 1, end: start });
+  const ended = matches.filter(({ end }) => previous.start < end && end <= label.start);
+  return { start: Math.min(label.start, ...ended.map((match) => match.start)), end: label.start };
+}
+
+function describedFood(label, folded, matches) {
+  if (label.row.describesNext) return foodAfter(label, folded, matches);
+  if (label.row.describesPrevious) return foodBefore(label, folded, matches);
+  return label;
+}
+
+/**
+ * What the word list finds in a folded text, as `{ tag, stem, start, end }`. The `substitutes`
+ * are the words that a label clears, such as the pasta of "gluten-free pasta".
+ */
+export function mentionsIn(folded, language) {
+  const matches = findFoodWords(folded).filter(
+    ({ row }) => row.table !== 'falseFriends' || row.language === language,
+  );
+  const labels = findFreeOfLabels(folded).map((label) => ({
+    ...label,
+    food: describedFood(label, folded, matches),
+  }));
+
+  const mentions = [];
+  const substitutes = [];
+  for (const { row, stem, start, end } of matches) {
+    for (const tag of row.tags) {
+      const mention = { tag, stem, start, end };
+      const clearing = labels.filter((label) => label.row.tags.includes(tag));
+      if (clearing.some((label) => isWithin(label.food, mention))) substitutes.push(mention);
+      else if (!clearing.some((label) => isWithin(label, mention))) mentions.push(mention);
+    }
+  }
+  return { mentions, substitutes };
+}
