@@ -1,5 +1,5 @@
 import { wholeWords } from './searchable.js';
-import { findFoodWords, findFreeOfLabels } from './wordList.js';
+import { searchWordList } from './wordList.js';
 
 function isWithin(span, { start, end }) {
   return span.start <= start && end <= span.end;
@@ -31,10 +31,11 @@ function describedFood(label, folded, matches) {
  * are the words that a label clears, such as the pasta of "gluten-free pasta".
  */
 export function mentionsIn(folded, language) {
-  const matches = findFoodWords(folded).filter(
+  const found = searchWordList(folded);
+  const matches = found.foods.filter(
     ({ row }) => row.table !== 'falseFriends' || row.language === language,
   );
-  const labels = findFreeOfLabels(folded).map((label) => ({
+  const labels = found.labels.map((label) => ({
     ...label,
     food: describedFood(label, folded, matches),
   }));

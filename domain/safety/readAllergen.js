@@ -3,7 +3,7 @@ import { ALLERGY_FILLERS, FOOD_QUALIFIERS } from './names/fillers.js';
 import { OTHER_ALLERGENS, OTHER_LOOKALIKES } from './names/otherAllergens.js';
 import { readList } from './readList.js';
 import { stemFinder } from './stemFinder.js';
-import { findFoodWords } from './wordList.js';
+import { searchWordList } from './wordList.js';
 
 const findOtherWords = stemFinder(
   [
@@ -15,7 +15,7 @@ const findOtherWords = stemFinder(
 );
 
 function findAllergenWords(folded) {
-  return [...findFoodWords(folded), ...findOtherWords(folded)];
+  return [...searchWordList(folded).foods, ...findOtherWords(folded)];
 }
 
 /** Cashew belongs to the tree nuts. A dish that holds several allergens belongs to none. */

@@ -1,5 +1,16 @@
 import { stemFinder } from './stemFinder.js';
+import { ar } from './words/ar.js';
+import { de } from './words/de.js';
 import { en } from './words/en.js';
+import { es } from './words/es.js';
+import { fr } from './words/fr.js';
+import { hi } from './words/hi.js';
+import { it } from './words/it.js';
+import { ja } from './words/ja.js';
+import { ko } from './words/ko.js';
+import { pt } from './words/pt.js';
+import { ru } from './words/ru.js';
+import { zh } from './words/zh.js';
 
 /*
  * Each language has five tables. The first four are keyed by food tags.
@@ -12,7 +23,7 @@ import { en } from './words/en.js';
  *
  * A stem matches anywhere inside a text, unless `_` ties it to the edge of a word.
  */
-export const VOCABULARIES = { en };
+export const VOCABULARIES = { ar, de, en, es, fr, hi, it, ja, ko, pt, ru, zh };
 
 function rowsOf(table) {
   return Object.entries(VOCABULARIES).flatMap(([language, vocabulary]) =>
@@ -25,11 +36,11 @@ function rowsOf(table) {
   );
 }
 
-function labelRows({ tags, stems }) {
-  return stems.split(',').map((written) => {
+function labelRows(row) {
+  return row.stems.split(',').map((written) => {
     const label = written.trim();
     return {
-      tags,
+      ...row,
       stems: label.replace('*', ''),
       describesNext: label.endsWith('*'),
       describesPrevious: label.startsWith('*'),
@@ -37,9 +48,16 @@ function labelRows({ tags, stems }) {
   });
 }
 
-export const findFoodWords = stemFinder(
-  ['names', 'foods', 'falseFriends'].flatMap(rowsOf),
+const find = stemFinder(
+  [...['names', 'foods', 'falseFriends'].flatMap(rowsOf), ...rowsOf('freeOf').flatMap(labelRows)],
   Object.values(VOCABULARIES).map(({ lookalikes }) => lookalikes),
 );
 
-export const findFreeOfLabels = stemFinder(rowsOf('freeOf').flatMap(labelRows));
+/** Every language's `foods` and free-of `labels` that stand in a folded text. */
+export function searchWordList(folded) {
+  const matches = find(folded);
+  return {
+    foods: matches.filter(({ row }) => row.table !== 'freeOf'),
+    labels: matches.filter(({ row }) => row.table === 'freeOf'),
+  };
+}

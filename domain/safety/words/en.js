@@ -55,7 +55,7 @@ export const en = {
       ricotta, mascarpone, _feta, halloumi, burrata, labneh, monterey jack, pepper jack, _colby, havarti,
       _lassi_, _raita, tzatziki, gelato, sundae, alfredo, gratin, dauphinois, fondue, ganache, toffee, fudge,
       _caramel_, _caramels_, chocolate, half and half, _kheer, _khoa_, _malai_, makhani, tikka, rice pudding,
-      cheesy, mashed potato, nachos, milkshake, lactalbumin, _ayran`,
+      cheesy, cream pie, mashed potato, nachos, milkshake, lactalbumin, _ayran`,
     'milk tyramine': `cheddar, cheddar cheese, parmesan, pecorino, gruyere, emmental, gouda, _edam_,
       provolone, manchego, asiago, aged cheese, mature cheese, swiss cheese`,
     'unpasteurisedDairy milk tyramine':
@@ -167,12 +167,12 @@ export const en = {
       rice pasta, lentil pasta, chickpea pasta, corn tortilla, lettuce wrap, lettuce wraps, rice flour,
       almond flour, coconut flour, corn flour, maize flour, chickpea flour, buckwheat flour, tapioca flour,
       potato flour, cassava flour, millet flour, sorghum flour, teff flour`,
-    milk: `dairy free *, non dairy *, nondairy *, milk free *, * (dairy free), _oat milk, _oatmilk, soy milk,
+    milk: `dairy free *, non dairy *, nondairy *, milk free_*, * (dairy free), _oat milk, _oatmilk, soy milk,
       soymilk, soya milk, almond milk, almondmilk, cashew milk, _rice milk, hemp milk, plant milk, _nut milk,
       soy yogurt, soy yoghurt, soya yogurt, soya yoghurt, coconut yogurt, coconut yoghurt`,
-    egg: '_egg free *, _eggless *',
+    egg: '_egg free_*, _eggless *',
     'milk egg meat pork beef fish gelatin honey': 'vegan *, plant based *, * (vegan)',
-    'meat pork beef gelatin': `vegetarian *, meatless *, meat free *, veggie burger, veggie sausage,
+    'meat pork beef gelatin': `vegetarian *, meatless *, meat free_*, veggie burger, veggie sausage,
       bean burger, lentil burger, tofu burger`,
     'pork beef':
       'turkey bacon, turkey sausage, chicken sausage, turkey burger, chicken burger, lamb burger',
@@ -184,6 +184,9 @@ export const en = {
       ginger tea, hibiscus tea, fruit tea`,
   },
   lookalikes: {
+    'gluten free, dairy free, vegan, vegetarian': `not gluten free, non gluten free, not dairy free,
+      not vegan, non vegan, nonvegan, not vegetarian, non vegetarian, nonvegetarian`,
+    'egg free, milk free, meat free': 'egg free range, milk free range, meat free range',
     'nut, nuts':
       'tree nut, pine nut, brazil nut, cashew nut, macadamia nut, pecan nut, pistachio nut, monkey nut, tiger nut',
     chestnut: 'water chestnut, chestnut mushroom',
