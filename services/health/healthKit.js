@@ -17,8 +17,19 @@ const SAMPLES = [
 const TYPES = SAMPLES.map(({ type }) => type);
 const ENTRY_ID_KEY = 'HKExternalUUID';
 
+// HealthKit's errorNoData, which says that nothing matched. Its errors reach us as text.
+const NO_DATA_ERROR = /com\.apple\.healthkit Code=11\b/;
+
 function mayWrite(type) {
   return authorizationStatusFor(type) === AuthorizationStatus.sharingAuthorized;
+}
+
+async function deleteSamples(type, entryId) {
+  try {
+    await deleteObjects(type, { metadata: { withMetadataKey: ENTRY_ID_KEY, value: entryId } });
+  } catch (error) {
+    if (!NO_DATA_ERROR.test(error.message)) throw error;
+  }
 }
 
 async function requestAccess() {
@@ -30,9 +41,7 @@ async function requestAccess() {
 
 async function remove(entryId) {
   // Permission is withdrawn type by type, so delete what still can be.
-  for (const type of TYPES.filter(mayWrite)) {
-    await deleteObjects(type, { metadata: { withMetadataKey: ENTRY_ID_KEY, value: entryId } });
-  }
+  for (const type of TYPES.filter(mayWrite)) await deleteSamples(type, entryId);
   if (!TYPES.every(mayWrite)) throw accessDenied();
 }
 
