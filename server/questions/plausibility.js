@@ -1,6 +1,18 @@
-// Checks on the nutrients of 100 g of a food. They refuse the impossible, not the unusual.
+import { gramsOf } from '../analysis/gramsOf.js';
+
+// These checks refuse the impossible, not the unusual. Nutrients are those of 100 g.
 
 const ROUNDING_G = 3;
+const ML_PER_UNIT = { ml: 1, l: 1000, floz: 30, tsp: 5, tbsp: 15, cup: 240, pint: 500 };
+// Lighter than popcorn, and heavier than a heaped spoon of honey.
+const LEAST_GRAMS_PER_ML = 0.01;
+const MOST_GRAMS_PER_ML = 4;
+
+export function weightFitsAmount(food) {
+  if (food.quantity === null || !(food.unit in ML_PER_UNIT)) return gramsOf(food) > 0;
+  const density = food.grams / (food.quantity * ML_PER_UNIT[food.unit]);
+  return density >= LEAST_GRAMS_PER_ML && density <= MOST_GRAMS_PER_ML;
+}
 
 export function macrosFitWeight({ proteinG, carbsG, fatG, alcoholG }) {
   return proteinG + carbsG + fatG + alcoholG <= 100 + ROUNDING_G;

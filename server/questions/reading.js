@@ -1,8 +1,8 @@
 import { LANGUAGES } from '@bilberry/domain/languages.js';
-import { MAX_ITEMS, MAX_SERVINGS } from '@bilberry/domain/limits.js';
+import { MAX_ITEMS } from '@bilberry/domain/limits.js';
 import { NUTRIENTS } from '@bilberry/domain/nutrients.js';
 import { z } from 'zod';
-import { foodFields, GENERIC_NAME_RULE } from './foodFields.js';
+import { foodSchema, GENERIC_NAME_RULE, quantitySchema } from './foodDescription.js';
 
 // Well past the limit, so that a model that miscounts cannot cut a list short unnoticed.
 const STOP_AFTER_ITEMS = MAX_ITEMS + 10;
@@ -101,9 +101,10 @@ item's exact name. Copy each figure without scaling it, using kJ and saltG where
 is stated, and skip percentages of daily values. perGrams is the weight that the figures are for \
 (100 for "per 100 g", the weight of one serving or piece for "per serving" or "each"), or null \
 if they are for the item's whole amount. Of two columns take one. A pasted label is one item, \
-whose ingredient list gives no further items. Its amount is what the person says they had, or \
-else one assumed serving; servings per pack are not servings. A recipe's own nutrition summary \
-is not a label.
+whose ingredient list gives no further items. If it names no product, generic is the kind of food \
+that its figures and ingredients suggest. Its amount is what the person says they had, or else \
+one assumed serving; servings per pack are not servings. A recipe's own nutrition summary is not \
+a label.
 
 After ${STOP_AFTER_ITEMS} items, stop listing.`;
 
@@ -140,10 +141,11 @@ export const reading = {
   schema: z
     .object({
       title: z.string().trim(),
-      servings: z.number().nonnegative().max(MAX_SERVINGS),
-      items: z.array(z.object({ ...foodFields, quantity: foodFields.quantity.nullable() })),
+      servings: z.number(),
+      items: z.array(foodSchema(quantitySchema.nullable())),
       labels: z.array(labelSchema),
       unread: z.array(z.string().trim()),
     })
+    .refine(({ items, servings }) => items.length === 0 || servings >= 1, 'servings is under 1')
     .refine(labelsNameItems, "A label's item must be the exact name of one of the items"),
 };

@@ -2,10 +2,9 @@ import { LANGUAGES } from '@bilberry/domain/languages.js';
 import { MAX_ITEMS } from '@bilberry/domain/limits.js';
 import { MAX_MINUTES, MAX_STEP_LENGTH, MAX_STEPS } from '@bilberry/domain/shares.js';
 import { z } from 'zod';
-import { foodFields, GENERIC_NAME_RULE, nameSchema } from './foodFields.js';
+import { countryName } from '../plan/countryName.js';
+import { foodSchema, GENERIC_NAME_RULE, nameSchema, quantitySchema } from './foodDescription.js';
 import { restrictionMeanings } from './restrictionMeanings.js';
-
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
 // Each slot is written without sight of the others. An idea for each slot and date keeps lunch
 // from repeating dinner, and Tuesday from repeating Monday.
@@ -23,7 +22,7 @@ function ideaFor({ slot, date }) {
 function countryRule(country) {
   if (!country) return 'The ingredients are sold in an ordinary supermarket.';
   return `The dish is one that people really eat at this time of day in \
-${countryNames.of(country)}, under its own name. Prefer a dish that meets the points above as it \
+${countryName(country)}, under its own name. Prefer a dish that meets the points above as it \
 is to one that you must adapt.`;
 }
 
@@ -54,7 +53,7 @@ Fields, written in ${LANGUAGES[input.language].englishName} except for generic a
 - title: the dish's name, in up to six words.
 - ingredients: up to twelve, with everything that the steps use, oil and salt too. Each is a \
 single food as it is bought, so rice is dry and meat is raw.
-- name: the ingredient's everyday name, with no amount.
+- name: exactly what to buy, with no amount: "oat milk", not "milk". Steps use the same name.
 - ${GENERIC_NAME_RULE}
 - quantity and unit: g or ml for most; piece, slice or clove for what is counted; tsp, tbsp or \
 pinch for small amounts. grams is the edible weight of that whole quantity.
@@ -91,7 +90,7 @@ export const recipe = {
     recipe: z
       .object({
         title: nameSchema,
-        ingredients: z.array(z.object(foodFields)).min(1).max(MAX_ITEMS),
+        ingredients: z.array(foodSchema(quantitySchema)).min(1).max(MAX_ITEMS),
         steps: z.array(z.string().trim().min(1).max(MAX_STEP_LENGTH)).min(1).max(MAX_STEPS),
         prepMin: minutesSchema,
         cookMin: minutesSchema,

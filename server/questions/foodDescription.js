@@ -1,18 +1,24 @@
 import { FOOD_STATES } from '@bilberry/domain/foodState.js';
-import { MAX_ITEM_GRAMS, MAX_TITLE_LENGTH } from '@bilberry/domain/limits.js';
+import { MAX_TITLE_LENGTH } from '@bilberry/domain/limits.js';
 import { UNITS } from '@bilberry/domain/units.js';
 import { z } from 'zod';
+import { weightFitsAmount } from './plausibility.js';
 
 export const nameSchema = z.string().trim().min(1).max(MAX_TITLE_LENGTH);
+export const quantitySchema = z.number().positive();
 
 /** How the model describes one food, in a reading and in a recipe. */
-export const foodFields = {
-  name: nameSchema,
-  generic: nameSchema,
-  quantity: z.number().positive().max(MAX_ITEM_GRAMS),
-  unit: z.enum(UNITS),
-  grams: z.number().nonnegative(),
-};
+export function foodSchema(quantity) {
+  return z
+    .object({
+      name: nameSchema,
+      generic: nameSchema,
+      quantity,
+      unit: z.enum(UNITS),
+      grams: z.number().nonnegative(),
+    })
+    .refine(weightFitsAmount, 'grams must be the weight of the whole amount, and above 0');
+}
 
 export const GENERIC_NAME_RULE = `generic: the food in lower-case American English, as a food \
 composition table would list it. Its nutrients and allergens are looked up from this name alone, \
