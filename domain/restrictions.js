@@ -35,3 +35,11 @@ export const ownWordsSchema = z
   .default([]);
 
 export const dietsSchema = z.array(z.enum(DIETS)).max(DIETS.length).default([]);
+
+/** "kiwi, mango" is two entries. The decimal comma of "2,5 mg" splits nothing. */
+export function splitOwnWords(typed) {
+  return typed
+    .split(/,(?!\d)|[;،，、\n]/)
+    .map((entry) => entry.trim())
+    .filter(Boolean);
+}
