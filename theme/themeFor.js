@@ -1,0 +1,64 @@
+import { DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { FRUITS, SCHEMES, TINT, tint } from './colors.js';
+import { FONT } from './tokens.js';
+
+function paperTheme(base, colors) {
+  const { page, card, border, text, secondary, accent, caution, scrim } = colors;
+  return {
+    ...base,
+    fonts: configureFonts({
+      config: { fontFamily: FONT.regular, fontWeight: 'normal', letterSpacing: 0 },
+    }),
+    colors: {
+      ...base.colors,
+      primary: accent,
+      onPrimary: page,
+      primaryContainer: tint(accent, TINT.badge),
+      background: page,
+      surface: card,
+      surfaceVariant: card,
+      onSurface: text,
+      onSurfaceVariant: secondary,
+      inverseSurface: text,
+      inverseOnSurface: page,
+      inversePrimary: page,
+      outline: border,
+      outlineVariant: border,
+      error: caution,
+      backdrop: scrim,
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
+    },
+  };
+}
+
+function navigationTheme(base, { page, border, text, accent }) {
+  return {
+    ...base,
+    colors: { ...base.colors, primary: accent, background: page, card: page, text, border },
+  };
+}
+
+function createTheme(scheme, fruit) {
+  const colors = { ...SCHEMES[scheme], accent: FRUITS[fruit][scheme], tile: FRUITS[fruit].light };
+  const isDark = scheme === 'dark';
+  return {
+    scheme,
+    colors,
+    paper: paperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors),
+    navigation: navigationTheme(isDark ? DarkTheme : DefaultTheme, colors),
+  };
+}
+
+const themes = {};
+
+export function themeFor(scheme, fruit) {
+  return (themes[`${scheme} ${fruit}`] ??= createTheme(scheme, fruit));
+}
