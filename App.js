@@ -1,0 +1,71 @@
+import { BlurTargetView } from 'expo-blur';
+import { useFonts } from 'expo-font';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { createRef, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import NoticeBar from './components/NoticeBar.js';
+import Veil from './components/Veil.js';
+import { AppContext, useAppState, useBackdrop, useTheme } from './contexts/AppContext.js';
+import RootStack from './navigation/RootStack.js';
+import CrashScreen from './screens/CrashScreen.js';
+import StorageErrorScreen from './screens/StorageErrorScreen.js';
+import { createAppStore } from './store/createAppStore.js';
+import { fonts } from './theme/fonts.js';
+
+preventAutoHideAsync();
+
+function ThemedApp() {
+  const theme = useTheme();
+  const backdrop = useBackdrop();
+  const launch = useAppState((state) => state.launch);
+  const [hasFonts, fontError] = useFonts(fonts);
+  const canShow = launch !== 'starting' && (hasFonts || Boolean(fontError));
+
+  useEffect(() => {
+    if (canShow) hideAsync();
+  }, [canShow]);
+
+  return (
+    <PaperProvider theme={theme.paper}>
+      <StatusBar style="auto" />
+      <BlurTargetView ref={backdrop} style={[styles.fill, { backgroundColor: theme.colors.page }]}>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          {canShow && (launch === 'ready' ? <RootStack /> : <StorageErrorScreen reason={launch} />)}
+        </ErrorBoundary>
+      </BlurTargetView>
+      <NoticeBar />
+      <Veil />
+    </PaperProvider>
+  );
+}
+
+/** `services` are everything outside the app: the API, storage, billing, health and the phone. */
+export default function App({ services }) {
+  const [context] = useState(() => ({ ...createAppStore(services), backdrop: createRef() }));
+
+  useEffect(() => {
+    const { start, watchPhone, stopWatchingPhone } = context.actions;
+    start();
+    watchPhone();
+    return () => stopWatchingPhone();
+  }, [context]);
+
+  return (
+    <AppContext value={context}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ThemedApp />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AppContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../contexts/AppContext.js';
+import { TINT, tint } from '../theme/colors.js';
+import { RADIUS, SIZE, SPACE } from '../theme/tokens.js';
+import Icon from './Icon.js';
+import Row from './Row.js';
+import Text from './Text.js';
+
+export default function Badge({ label, icon, tone = 'accent' }) {
+  const { colors } = useTheme();
+  return (
+    <Row gap="xs" style={[styles.badge, { borderColor: tint(colors[tone], TINT.outline) }]}>
+      {icon && <Icon name={icon} tone={tone} size={SIZE.smallIcon} />}
+      <Text type="badge" tone={tone}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minHeight: SIZE.icon,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.badge,
+    borderWidth: SIZE.border,
+  },
+});

@@ -1,0 +1,27 @@
+import { ActivityIndicator } from 'react-native-paper';
+import { useAppState, useI18n } from '../contexts/AppContext.js';
+import { BLUR } from '../theme/tokens.js';
+import Button from './Button.js';
+import DialogCard from './DialogCard.js';
+import Overlay from './Overlay.js';
+import Text from './Text.js';
+
+/** Covers the app while the store runs a job. */
+export default function Veil() {
+  const { t } = useI18n();
+  const job = useAppState((state) => state.job);
+  if (!job) return null;
+
+  const message = t(`waiting.${job.kind}`);
+  return (
+    <Overlay blur={BLUR.veil} justify="center" onBack={job.cancel}>
+      <DialogCard>
+        <ActivityIndicator size="large" aria-label={message} />
+        <Text type="row" align="center" aria-live="polite">
+          {message}
+        </Text>
+        {job.cancel && <Button kind="secondary" label={t('common.cancel')} onPress={job.cancel} />}
+      </DialogCard>
+    </Overlay>
+  );
+}
