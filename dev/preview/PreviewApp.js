@@ -1,0 +1,43 @@
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { loadAsync } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import App from '../../App.js';
+import { loadSampleWeek } from '../loadSampleWeek.js';
+import { keepQrReaderLocal } from './keepQrReaderLocal.js';
+import { previewServices } from './previewServices.js';
+
+// A phone mirrors left-aligned text by itself.
+const MIRRORED_TEXT = '[style*="text-align: left"] { text-align: right !important }';
+
+async function prepare() {
+  const services = previewServices();
+  await Promise.all([loadAsync({ MaterialDesignIcons: iconFont }), keepQrReaderLocal()]);
+  if (window.location.search === '?sample') {
+    window.history.replaceState(null, '', '/');
+    await loadSampleWeek(services);
+  }
+  return services;
+}
+
+/** The app in a browser, with stand-ins for what a browser lacks. */
+export default function PreviewApp() {
+  const [services, setServices] = useState(null);
+
+  useEffect(() => {
+    prepare().then(setServices);
+  }, []);
+
+  if (!services) return null;
+  const isMirrored = services.direction.isRightToLeft();
+  return (
+    <View dir={isMirrored ? 'rtl' : 'ltr'} style={styles.page}>
+      {isMirrored && <style>{MIRRORED_TEXT}</style>}
+      <App services={services} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'clip' },
+});
