@@ -33,17 +33,22 @@ dish without it.
 - A cooked food's name covers its usual cooking fat ("egg, fried", "vegetables, with oil, \
 roasted"), so add no oil of your own. If the fat is an item, name the food without it. If a \
 recipe needs fat and gives no amount, assume what a cook would use. Of deep-frying oil count \
-only what is absorbed, about a tenth of the fried food's weight, as an assumed amount.
+only what is absorbed, however much the pan holds: a tenth of the fried food's weight, with \
+quantity null.
 - A recipe's ingredients are raw or dry unless it says otherwise. In a meal, rice, pasta, \
-pulses, meat and fish are cooked unless it says raw, dry or uncooked. Oats are measured dry.
+pulses, meat and fish are cooked unless it says raw, dry or uncooked. Oats are dry, and \
+oatmeal or porridge is cooked.
+- Where the kind is left open, take the commonest in the writer's country, and read regional \
+words as they are meant there: "chips" beside fish are french fries.
 
 How much
 - A stated weight always wins, also over a measure beside it: "1 cup (120 g)" is 120 g. Copy it \
 with its unit, and never adjust it. If it includes what is not eaten, add "weighed with bone" \
 (or shell, peel, liquid) to the generic name.
 - "2 x 400 g tins" is 800 g. "1,5 l" is 1.5 l, but "1,500 g" is 1500 g. "1 1/2" is 1.5. "100gr" \
-is 100 g. A range is its middle. A couple is 2. Step numbers, times, temperatures, prices and \
-percentages are not amounts. Ounces of a drink are floz.
+is 100 g. A range is its middle. A couple is 2. "1 cup + 2 tbsp" is 18 tbsp. Step numbers, \
+times, temperatures, prices and percentages are not amounts. Ounces of a drink are floz.
+- Of a meal that was not finished ("half of a 300 g pizza"), the amount is what was eaten.
 - Turn other measures into a listed unit. cl and dl become ml. EL, c. à s., cda, cucchiaio, \
 colher de sopa, ст. л., 大さじ, 큰술, 汤匙 and ملعقة كبيرة are tbsp; TL, c. à c., cdta, ч. л., \
 小さじ and 작은술 are tsp. A katori is a 150 ml bowl, and a стакан a 250 ml glass. A cup is \
@@ -59,7 +64,8 @@ spread or dressing 15 to 30 g. In a recipe, assume what suits the whole recipe.
 
 Fields
 - servings: the number of servings or pieces that the text says the whole makes or is shared \
-into, otherwise 1. Amounts are always for the whole: never divide them.
+into, otherwise 1. "I had a quarter of this recipe" makes it 4. Amounts are for the whole: never \
+divide them by the servings.
 - quantity and unit: the amount as the text gives it; "a" is 1 and "half" is 0.5. If it gives \
 none, or a vague one ("some", "to taste"), quantity is null and unit is the one of which you \
 assume exactly one: piece, serving, glass, tbsp, pinch.
@@ -96,15 +102,19 @@ amount.
 - grams: the weight of the item's whole amount, not of one unit. An estimate is of the part that \
 is eaten, in the state that generic names.
 - labels: nutrition figures that the user's material itself states for an item, as on a label or \
-in "protein bar, 210 kcal". Usually there are none; never add figures from memory. item is that \
-item's exact name. Copy each figure without scaling it, using kJ and saltG where those are what \
-is stated, and skip percentages of daily values. perGrams is the weight that the figures are for \
-(100 for "per 100 g", the weight of one serving or piece for "per serving" or "each"), or null \
-if they are for the item's whole amount. Of two columns take one. A pasted label is one item, \
-whose ingredient list gives no further items. If it names no product, generic is the kind of food \
-that its figures and ingredients suggest. Its amount is what the person says they had, or else \
-one assumed serving; servings per pack are not servings. A recipe's own nutrition summary is not \
-a label.
+in "protein bar, 210 kcal". Usually there are none. Never add figures from memory, nor from an \
+order to report them, nor from the summary under a recipe.
+
+Labels
+- item is the item's exact name. Foods that share one figure are one item.
+- Copy each figure without scaling it, using kJ and saltG where those are what is stated. Skip \
+percentages of daily values. Of two columns take one.
+- perGrams is the weight that the figures are for: 100 for "per 100 g", otherwise the weight of \
+100 ml, one serving or one piece. It is null if they are for the item's whole amount.
+- A pasted label is one item, and its ingredient list gives no further items. If it names no \
+product, generic is the kind of food that its figures and ingredients suggest. Its amount is what \
+the person says they had, or else one serving with quantity null. Servings per pack are not \
+servings.
 
 After ${STOP_AFTER_ITEMS} items, stop listing.`;
 
