@@ -13,5 +13,8 @@ export async function serve(app, settings) {
     app.log[err ? 'error' : 'info']({ signal, err }, 'Shutting down');
     await app.close();
   });
-  await app.listen({ host: settings.HOST, port: settings.PORT });
+  await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error) => {
+    console.error(`${error.message}. Check HOST and PORT.`);
+    process.exit(1);
+  });
 }

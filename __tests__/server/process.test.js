@@ -27,6 +27,12 @@ for (const name of ['DATABASE_URL', 'MODEL_URL', 'MODEL_NAME']) {
   });
 }
 
+test('a port that is taken stops the server with a line that says so', async (t) => {
+  const { port } = new URL((await run(t)).url);
+
+  await assert.rejects(run(t, { env: { PORT: port } }), /already in use.*Check HOST and PORT/);
+});
+
 test('on SIGTERM the server finishes the analysis under way, and exits cleanly', async (t) => {
   let exitCode;
   const server = await run(t, {
