@@ -5,8 +5,11 @@ import { seededRandom } from './seededRandom.js';
 import { suitableRecipes } from './suitableRecipes.js';
 
 const MS_IN_A_DAY = 24 * 60 * 60 * 1000;
-const MOST_FAT_OF_TARGET = 2;
-const LEAST_ATHLETE_PROTEIN_OF_TARGET = 0.8;
+// Shares of a recipe's energy.
+const MOST_FAT = 0.58;
+const MOST_MODEST_PROTEIN = 0.13;
+const LEAST_ATHLETE_PROTEIN = 0.2;
+
 const STATES_TO_BUY = ['cooked', 'canned', 'dry', 'dried', 'roasted'];
 
 const isAmong = (name, names) => names.map(foldText).includes(foldText(name));
@@ -17,19 +20,18 @@ function preferring(recipes, [isWanted, least = 1]) {
   return wanted.length >= least ? wanted : recipes;
 }
 
-function fitsTargets({ nutrients }, { targets, diets, athlete, modestProtein }) {
-  if (modestProtein) return nutrients.proteinG <= targets.proteinG;
-  const isLeanEnough =
-    diets.includes('keto') || nutrients.fatG <= MOST_FAT_OF_TARGET * targets.fatG;
-  const leastProteinG = athlete ? LEAST_ATHLETE_PROTEIN_OF_TARGET * targets.proteinG : 0;
-  return isLeanEnough && nutrients.proteinG >= leastProteinG;
+function isBalanced({ per100g }, { diets, athlete, modestProtein }) {
+  const protein = (4 * per100g.proteinG) / per100g.kcal;
+  const fat = (9 * per100g.fatG) / per100g.kcal;
+  if (fat > MOST_FAT && !diets.includes('keto')) return false;
+  if (modestProtein) return protein <= MOST_MODEST_PROTEIN;
+  return !athlete || protein >= LEAST_ATHLETE_PROTEIN;
 }
 
 /** Slots are asked for apart, so dinner works out what lunch was given in order to differ. */
 function lunchBefore(dinner) {
-  const share = SLOT_SHARES.lunch / SLOT_SHARES.dinner;
-  const targets = Object.entries(dinner.targets).map(([key, amount]) => [key, amount * share]);
-  return choose({ ...dinner, slot: 'lunch', targets: Object.fromEntries(targets), avoid: [] });
+  const kcal = (dinner.targets.kcal * SLOT_SHARES.lunch) / SLOT_SHARES.dinner;
+  return choose({ ...dinner, slot: 'lunch', targets: { kcal }, avoid: [] });
 }
 
 function choose(input) {
@@ -47,7 +49,7 @@ function choose(input) {
     [({ name }) => name !== lunch?.name],
     [({ isClear }) => isClear, 2],
     [(recipe) => recipe.cuisines.some((cuisine) => isAmong(cuisine, cuisines)), 2],
-    [(recipe) => fitsTargets(recipe, input), 2],
+    [(recipe) => isBalanced(recipe, input), 2],
   ].reduce(preferring, suitableRecipes(onTheMenu, input, targets.kcal));
 
   const place = ({ name }) => seededRandom([name, slot, ...avoid].join())();

@@ -19,7 +19,7 @@ function asMeal(recipe, language, kcal) {
 
 /**
  * The recipes that the safety check lets this profile eat, in a helping of `kcal` or else of one
- * serving. Each comes with that helping's `nutrients`, and `isClear` if the check has no doubt.
+ * serving. Each is marked `isClear` if the check has no doubt or caution about it.
  */
 export function suitableRecipes(recipes, { language, ...profile }, kcal) {
   return recipes.flatMap((recipe) => {
@@ -30,6 +30,6 @@ export function suitableRecipes(recipes, { language, ...profile }, kcal) {
       doubts.some(({ kind, status }) => kind === 'allergen' || status === 'fail') ||
       cautions.some(({ rulesOut }) => rulesOut);
     const isClear = doubts.length === 0 && cautions.length === 0;
-    return isRuledOut ? [] : [{ ...recipe, nutrients: meal.nutrients, isClear }];
+    return isRuledOut ? [] : [{ ...recipe, isClear }];
   });
 }

@@ -23,7 +23,8 @@ function resized(portions, factor) {
 /** A filling adds to a sandwich or a salad. In anything else it takes the place of a tenth. */
 export function withAdded(food, extra) {
   const usual = gramsIn(food);
-  const [kept, added] = endsLike(food.baseName, 'filled')
+  const isFilling = endsLike(food.baseName, 'filled') && !isMadeWith(food, extra);
+  const [kept, added] = isFilling
     ? [usual, Math.min(gramsIn(extra), MOST_FILLING_GRAMS)]
     : [usual * (1 - FLAVOUR_SHARE), usual * FLAVOUR_SHARE];
   const parts = [

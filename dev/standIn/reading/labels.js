@@ -4,6 +4,7 @@ import { is, isBreak } from './tokens.js';
 // These name a food in a meal and a nutrient on a label.
 const FOODS_ON_LABELS = { sugar: 'sugarG', sugars: 'sugarG', salt: 'saltG' };
 const ENERGY = ['kcal', 'kJ'];
+const MOST_IN_A_FIGURE = 100_000;
 const MOST_TOKENS_IN_A_BASIS = 7;
 
 const isWeightUnit = (token) => ['g', 'ml'].includes(token?.value) || token?.key === 'mg';
@@ -63,7 +64,9 @@ export function markLabels(allTokens) {
 /** The figures that a phrase states for its item, or undefined. */
 export function labelOf(tokens, item, food) {
   const stated = tokens.filter(is('figure')).map(({ value }) => value);
-  const figures = stated.filter(({ nutrient }) => nutrient !== '');
+  const figures = stated.filter(
+    ({ nutrient, amount }) => nutrient !== '' && amount <= MOST_IN_A_FIGURE,
+  );
   if (figures.length === 0) return undefined;
 
   const bases = tokens.filter(is('per', 'servingSize', 'each'));

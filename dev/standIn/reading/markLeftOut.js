@@ -1,5 +1,8 @@
-import { is, isBreak } from './tokens.js';
+import { is } from './tokens.js';
 import { VOCABULARY } from './vocabulary.js';
+
+// "Not hungry so just toast" leaves nothing out: any other word ends the reach of "no" and "or".
+const isPassedOver = is('filler', 'article', 'size', 'state', 'qualifier', 'number', 'measure');
 
 /** In "chicken or vegetable stock", the first food is chicken stock. */
 function withSharedEnding(first, second) {
@@ -12,17 +15,17 @@ function withSharedEnding(first, second) {
 export function markLeftOut(tokens) {
   const kept = [];
   for (const token of tokens) {
-    const cueAt = kept.findLastIndex(
-      (other) => isBreak(other) || is('no', 'or', 'food', 'unwanted', 'unknown', 'eating')(other),
-    );
+    const cueAt = is('food', 'unknown')(token)
+      ? kept.findLastIndex((other) => !isPassedOver(other))
+      : -1;
     const cue = kept[cueAt];
-    const firstAt = kept.findLastIndex((other, at) => at < cueAt && !is('separator')(other));
+    const firstAt = is('separator')(kept[cueAt - 1]) ? cueAt - 2 : cueAt - 1;
     const first = kept[firstAt];
-    const isRuledOut = is('no')(cue) || (is('or')(cue) && is('unwanted')(first));
 
-    if (is('food')(token) && isRuledOut) {
-      kept.splice(cueAt, Infinity, { ...token, kind: 'unwanted', start: cue.start });
-    } else if (is('food')(token) && is('or')(cue) && is('food')(first)) {
+    if (is('no')(cue) || (is('or')(cue) && is('unwanted')(first))) {
+      const kind = is('food')(token) ? 'unwanted' : 'filler';
+      kept.splice(cueAt, Infinity, { ...token, kind, start: cue.start });
+    } else if (is('or')(cue) && is('food')(first) && is('food')(token)) {
       kept.splice(firstAt, Infinity, withSharedEnding(first, token));
     } else {
       kept.push(token);

@@ -3,17 +3,34 @@ import { gramsIn, isExact, MEASURES, usualMeasure } from '../foods/measures.js';
 import { is, isPlural } from './tokens.js';
 
 const CONTAINERS = ['can', 'jar', 'pack', 'bottle', 'glass'];
-const OUNCES_IN_A_POUND = 16;
+const PARTS_OF_A_MEASURE = { lb: { oz: 16 }, cup: { tbsp: 16 }, tbsp: { tsp: 3 } };
 // "150 chicken" means grams, and "eggs" means two of them.
 const LEAST_BARE_GRAMS = 30;
 const MOST_GRAMS_EATEN_IN_PAIRS = 100;
 
-/** Each `{ quantity, measure }` of a phrase. Numbers in a row multiply: "2 x 400 g" is 800 g. */
+/** Numbers in a row multiply ("2 x 400", "half a dozen"), except as in "twenty five". */
+function combined(quantity = 1, { key, value }) {
+  const isSpeltOut = !/\d/.test(key);
+  return isSpeltOut && quantity >= 20 && value >= 1 && value < quantity
+    ? quantity + Number(value)
+    : quantity * value;
+}
+
+/** Adds the second half of "1 lb 2 oz" or "1 cup + 2 tbsp" to the first. */
+function withRemainder(amount, at, amounts) {
+  const next = amounts[at + 1];
+  const parts = PARTS_OF_A_MEASURE[amount.measure]?.[next?.measure];
+  const isRemainder = Number.isInteger(amount.quantity) && next?.quantity < parts;
+  return isRemainder ? { ...amount, quantity: amount.quantity + next.quantity / parts } : amount;
+}
+
+/** Each `{ quantity, measure }` of a phrase. */
 function amountsIn(tokens) {
   const amounts = [{}];
-  for (const { kind, value } of tokens) {
+  for (const token of tokens) {
+    const { kind, value } = token;
     const amount = amounts.at(-1);
-    if (kind === 'number') amount.quantity = (amount.quantity ?? 1) * value;
+    if (kind === 'number') amount.quantity = combined(amount.quantity, token);
     if (kind === 'andAHalf') {
       const whole = amount.quantity ? amount : (amounts.at(-2) ?? amount);
       whole.quantity = (whole.quantity ?? 1) + 0.5;
@@ -22,7 +39,7 @@ function amountsIn(tokens) {
     if (kind === 'measure') amount.measure = value;
     if (kind === 'measure' || kind === 'food') amounts.push({});
   }
-  return amounts.filter(({ quantity }) => quantity !== undefined);
+  return amounts.filter(({ quantity }) => quantity !== undefined).map(withRemainder);
 }
 
 /** "2 tins (400 g)" may give the weight of one or of both. The likelier size of a tin decides. */
@@ -39,10 +56,7 @@ function exactAmount(amounts, tokens, food) {
     amounts.find(({ measure }) => isExact(measure));
   if (!exact) return undefined;
 
-  const { measure } = exact;
-  const next = amounts[amounts.indexOf(exact) + 1];
-  const ounces = measure === 'lb' && next?.measure === 'oz' ? next.quantity % OUNCES_IN_A_POUND : 0;
-  const quantity = exact.quantity + ounces / OUNCES_IN_A_POUND;
+  const { quantity, measure } = exact;
   const count = amounts.find((amount) => !isExact(amount.measure));
   const isEach =
     count &&
@@ -57,8 +71,9 @@ function householdAmount([stated], tokens, subject) {
   if (!stated && !lead.some(is('article', 'measure', 'size'))) return undefined;
 
   const quantity = stated?.quantity ?? 1;
-  const measures = tokens.filter(is('measure')).map(({ value }) => value);
-  const measure = stated?.measure ?? measures.find((name) => stated || name !== 'g');
+  const next = tokens[before.length + 1];
+  const measure = stated?.measure ?? [...lead, next].find(is('measure'))?.value;
+  if (!stated && isExact(measure) && !lead.some(is('article'))) return undefined;
   if (!measure && quantity >= LEAST_BARE_GRAMS && !isPlural(subject)) {
     return { quantity, measure: 'g' };
   }
@@ -77,6 +92,11 @@ function assumedAmount(tokens, subject, food) {
     : { quantity: null, unit: MEASURES[measure].shownAs, grams: gramsIn(food) };
 }
 
+/** The size in "large fries" or "fries, large", but not in "butter, cut into large cubes". */
+function sizeOf(tokens, subject) {
+  return [...tokens.slice(0, tokens.indexOf(subject)), tokens.at(-1)].find(is('size'));
+}
+
 /** The `{ quantity, unit, grams }` of a phrase's food. A null quantity marks an assumed amount. */
 export function readAmount(tokens, subject, food) {
   const amounts = amountsIn(tokens);
@@ -86,7 +106,7 @@ export function readAmount(tokens, subject, food) {
   const comesWhole = 'whole' in food.portions || 'piece' in food.portions;
   const measure = amount.measure === 'whole' && !comesWhole ? usualMeasure(food) : amount.measure;
   const { shownAs, ml } = MEASURES[measure];
-  const size = isExact(measure) ? undefined : tokens.find(is('size'));
+  const size = isExact(measure) ? undefined : sizeOf(tokens, subject);
   const gramsOfOne = food.portions[size?.key] ?? gramsIn(food, measure) * (size?.value ?? 1);
   return {
     quantity: shownAs === 'ml' ? amount.quantity * ml : amount.quantity,

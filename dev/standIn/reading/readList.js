@@ -1,5 +1,7 @@
 import { endsLike } from '../foods/endsLike.js';
 import { gramsIn, isExact, usualMeasure } from '../foods/measures.js';
+import { weightOf } from '../foods/mixture.js';
+import { isMadeWith } from '../foods/variations.js';
 import { joinNames } from './joinNames.js';
 import { markLabels } from './labels.js';
 import { markLeftOut } from './markLeftOut.js';
@@ -20,48 +22,74 @@ function isAboutSomethingElse(tokens) {
   return !isList && otherWords.length >= OTHER_WORDS_PER_FOOD * foods.length && foods.length > 0;
 }
 
-/** In "180 g sandwich with ham", the ham is part of the 180 g. */
-function isFillingOf({ food, item, tokens }) {
-  const extras = tokens.find(is('food'))?.extras ?? [];
-  const isFilled = food.parts.length > 0 && endsLike(food.baseName, 'filled');
-  return isFilled && isExact(item.unit) && extras.length < MOST_EXTRAS;
+/** The ham in "180 g sandwich with ham" and the bun in "burger on a bun" are counted already. */
+function isPartOf(main, { food, item, tokens, link }) {
+  const extras = main.tokens.find(is('food'))?.extras ?? [];
+  if (tokens.some(is('number', 'measure', 'figure')) || extras.length >= MOST_EXTRAS) return false;
+  if (isMadeWith(main.food, food)) return true;
+  const isWeighedWhole = isExact(main.item.unit) && endsLike(main.food.baseName, 'handHeld');
+  const isInside = link.value === 'inside' && main.tokens.some(is('food'));
+  return item.quantity === null && (isWeighedWhole || isInside);
 }
 
-function withFilling(tokens, filling) {
-  return tokens.map((token) =>
-    is('food')(token) ? { ...token, extras: [...(token.extras ?? []), filling] } : token,
+function withPart(main, { food, item, link }) {
+  return main.tokens.map((token) => {
+    if (!is('food')(token)) return token;
+    const text = token.link === link ? `${token.text},` : `${token.text} ${link.text}`;
+    const extras = token.extras ?? [];
+    const isNew = !main.food.madeWith.includes(food.baseName);
+    return {
+      ...token,
+      link,
+      text: `${text} ${item.name}`,
+      extras: isNew ? [...extras, food] : extras,
+    };
+  });
+}
+
+/** The milk in "tea with milk" is not a glass of it. */
+function isSplashIn(main, { food, item }) {
+  const isHotDrink = usualMeasure(main.food) === 'cup' || main.food.contains.includes('coffee');
+  return isHotDrink && item.quantity === null && usualMeasure(food) === 'glass';
+}
+
+/** "Omelette with 3 eggs and 30 g cheese" measures out the dish, so only its parts count. */
+function isSpeltOut({ food, tokens }, later) {
+  if (!food?.parts.length || tokens.some(is('number', 'figure'))) return false;
+  const end = later.findIndex(({ link }) => !link);
+  const parts = later
+    .slice(0, end < 0 ? undefined : end)
+    .filter((part) => part.item && part.tokens.some(is('number')));
+  const chiefPart = { madeWith: [food.parts[0].food.baseName] };
+  return (
+    parts.some((part) => isMadeWith(chiefPart, part.food)) &&
+    weightOf(parts.map(({ item }) => item)) >= gramsIn(food) / 2
   );
 }
 
 /** Reads a meal, or one line of a recipe, into a list of what `readPhrase` gives. */
 export function readList(text, { isRecipe = false } = {}) {
-  const allTokens = markLeftOut(joinNames(markLabels(tokenize(text))));
-  if (!isRecipe && isAboutSomethingElse(allTokens)) return [{ unread: [text] }];
+  const tokens = markLeftOut(joinNames(markLabels(tokenize(text))));
+  if (!isRecipe && isAboutSomethingElse(tokens)) return [{ unread: [text] }];
 
   const entries = [];
-  for (const { tokens, isAddition } of splitPhrases(allTokens)) {
-    const entry = { ...readPhrase(tokens, { text, isRecipe }), tokens, isAddition };
-    const main = entries.findLast((earlier) => !earlier.isAddition);
-    const goesWithMain = isAddition && main?.item && entry.item?.quantity === null && !entry.label;
+  for (const phrase of splitPhrases(tokens)) {
+    const entry = { ...phrase, ...readPhrase(phrase.tokens, { text, isRecipe }) };
+    const main = entries.findLast(({ link }) => !link);
+    const goesWithMain = entry.link && entry.item && main?.item;
 
-    if (!goesWithMain) {
-      entries.push(entry);
-    } else if (main.food.parts.some(({ food }) => food.baseName === entry.food.baseName)) {
-      entries.push({ unread: entry.unread, isAddition });
-    } else if (isFillingOf(main)) {
-      main.tokens = withFilling(main.tokens, entry.food);
+    if (goesWithMain && isPartOf(main, entry)) {
+      main.tokens = withPart(main, entry);
       Object.assign(main, readPhrase(main.tokens, { text, isRecipe }));
-      entries.push({ unread: entry.unread, isAddition });
-    } else if (isHotDrink(main.food) && usualMeasure(entry.food) === 'glass') {
+      entries.push({ ...phrase, unread: entry.unread });
+    } else if (goesWithMain && isSplashIn(main, entry)) {
       const grams = gramsIn(entry.food, 'splash');
       entries.push({ ...entry, item: { ...entry.item, unit: 'serving', grams } });
     } else {
       entries.push(entry);
     }
   }
-  return entries;
-}
-
-function isHotDrink(food) {
-  return usualMeasure(food) === 'cup' || food.contains.includes('coffee');
+  return entries.map((entry, at) =>
+    isSpeltOut(entry, entries.slice(at + 1)) ? { unread: entry.unread } : entry,
+  );
 }

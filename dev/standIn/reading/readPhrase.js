@@ -1,11 +1,19 @@
-import { MAX_ITEM_GRAMS, MAX_TITLE_LENGTH } from '@bilberry/domain/limits.js';
+import { MAX_TITLE_LENGTH } from '@bilberry/domain/limits.js';
 import { foodNamed, inState } from '../foods/catalog.js';
+import { usualMeasure } from '../foods/measures.js';
 import { isMadeWith, withAdded, without } from '../foods/variations.js';
 import { labelOf } from './labels.js';
 import { readAmount } from './readAmount.js';
 import { is, typedText } from './tokens.js';
 
 const LABELLED_FOOD = foodNamed('labelled food');
+const MOST_DRY_GRAMS = 100;
+
+/** "40 g oatmeal" is too little for a cooked bowlful. */
+function isWeighedDry(tokens, subject) {
+  const { unit, grams } = readAmount(tokens, subject, subject.value);
+  return usualMeasure(subject.value) === 'bowl' && unit === 'g' && grams <= MOST_DRY_GRAMS;
+}
 
 /** The states to look for: the one typed, a tin's, or else raw for a recipe's ingredient. */
 function statesOf(tokens, subject, isRecipe) {
@@ -14,7 +22,7 @@ function statesOf(tokens, subject, isRecipe) {
   const isDoneLater = isRecipe && typed?.start > subject.start;
   if (typed && !isDoneLater) return typed.value.split('|');
   if (tokens.some(({ value }) => value === 'can')) return ['canned', 'cooked'];
-  return isRecipe ? ['raw', 'dry'] : [];
+  return isRecipe || isWeighedDry(tokens, subject) ? ['raw', 'dry'] : [];
 }
 
 function foodOf(tokens, subject, isRecipe) {
@@ -48,7 +56,7 @@ export function readPhrase(tokens, { text, isRecipe }) {
   const food = foodOf(tokens, subject, isRecipe);
   const amount = readAmount(tokens, subject, food);
   if (amount.quantity === 0) return { unread };
-  if (amount.quantity > MAX_ITEM_GRAMS || food.name.length > MAX_TITLE_LENGTH) {
+  if (!Number.isFinite(amount.grams) || food.name.length > MAX_TITLE_LENGTH) {
     return { unread: [typedText(tokens, text)] };
   }
 

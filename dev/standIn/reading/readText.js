@@ -1,43 +1,12 @@
 import { capitalized } from '../capitalized.js';
 import { readList } from './readList.js';
+import { readRecipe } from './readRecipe.js';
 import { splitRecipe } from './splitRecipe.js';
-import { is } from './tokens.js';
 
 const NAMES_IN_A_TITLE = 3;
 const LINK = /(?:https?:\/\/|www\.)\S+/gi;
 const JUICE_OF =
   /\b(?:zest and )?(juice|zest)(?: and zest)? (?:of|from) (.{0,20}?(?:lemon|lime|orange))s?/gi;
-const NOT_AN_INGREDIENT = /:$|^for (the )?\D+$|^(prep|cook|total)\w* ?(time|:)|^nutrition/i;
-
-const hasAmount = ({ item }) => Boolean(item?.quantity);
-
-/** What follows a line's one amount is a note: "1 cup nuts (walnuts are best), chopped". */
-function readIngredient(line) {
-  const entries = readList(line, { isRecipe: true }).filter(
-    ({ label, tokens }) => !label || tokens.some(is('food')),
-  );
-  const isOneIngredient = entries.length > 0 && entries.findLastIndex(hasAmount) === 0;
-  return isOneIngredient ? entries.slice(0, 1) : entries;
-}
-
-/** A method adds only what it measures out and the list has not named. */
-function readRecipe(list, method) {
-  const lines = list.split('\n').filter((line) => !NOT_AN_INGREDIENT.test(line.trim()));
-  const listed = lines.flatMap(readIngredient);
-  const isListed = ({ food, item }) =>
-    listed.some((entry) => entry.food?.baseName === food.baseName) ||
-    list.toLowerCase().includes(item.name.toLowerCase().split(' ').at(-1));
-  const added = readList(method, { isRecipe: true })
-    .filter((entry) => hasAmount(entry) && isMeasuredOut(entry.tokens) && !isListed(entry))
-    .filter(({ food, label }) => food.per100g.kcal > 0 && !label)
-    .map(({ food, item }) => ({ food, item, unread: [] }));
-  return [...listed, ...added];
-}
-
-function isMeasuredOut(tokens) {
-  const kinds = tokens.filter((token) => !is('filler')(token)).map(({ kind }) => kind);
-  return kinds.join(' ').includes('number measure food');
-}
 
 /** Names the foods with the most energy, in the order typed. */
 function titleFor(entries, language) {

@@ -5,7 +5,7 @@ import { VOCABULARY } from './vocabulary.js';
 const ENGLISH = new Set(
   ['english', 'english/american', 'english/british'].flatMap((list) => wordLists[list]),
 );
-const COMMONEST = new Set(wordLists['english/10']);
+const COMMONEST = new Set([...wordLists['english/10'], ...wordLists['english/20']]);
 const DESCRIBING = /..(ly|ed|ing|less|ous|ful)$/;
 
 const ONE_SLIP_FROM_LETTERS = 5;

@@ -1,31 +1,29 @@
 import { isExact } from '../foods/measures.js';
-import { is, isBreak } from './tokens.js';
+import { is } from './tokens.js';
 
 const hasSubject = (tokens) => tokens.some(is('food', 'unknown'));
 const hasNumber = (tokens) => tokens.some(is('number'));
 const hasWeight = (tokens) => tokens.some((token) => is('measure')(token) && isExact(token.value));
 
-/** Cuts at commas, "and" and "with". A run is an `addition` from "with" to the next full stop. */
+/** Cuts at commas, "and" and "with". The runs after "with" or a bracket keep it as `link`. */
 function splitAtBreaks(tokens) {
-  const runs = [{ tokens: [], isAddition: false }];
+  const runs = [{ tokens: [] }];
   for (const token of tokens) {
-    if (isBreak(token)) {
-      const goesOn = runs.at(-1).isAddition && (is('and')(token) || token.key === ',');
-      runs.push({ tokens: [], isAddition: is('with')(token) || goesOn });
-    } else {
-      runs.at(-1).tokens.push(token);
-    }
+    if (is('with')(token) || token.key === '(') runs.push({ tokens: [], link: token });
+    else if (is('and')(token) || token.key === ',') runs.push({ ...runs.at(-1), tokens: [] });
+    else if (is('separator')(token)) runs.push({ tokens: [] });
+    else runs.at(-1).tokens.push(token);
   }
   return runs;
 }
 
 /** Parts foods that no comma parts: "2 eggs 1 banana", or "rice 200 g chicken 150 g". */
-function splitBetweenFoods({ tokens, isAddition }) {
+function splitBetweenFoods({ tokens, link }) {
   const telling = tokens.filter(is('food', 'number'));
   const amountsFollow = is('food')(telling[0]) && is('number')(telling.at(-1));
   const foodsAt = tokens.flatMap((token, at) => (is('food')(token) ? [at] : []));
   const cuts = amountsFollow ? foodsAt.slice(1) : foodsAt.slice(0, -1).map((at) => at + 1);
-  return [0, ...cuts].map((from, at) => ({ tokens: tokens.slice(from, cuts[at]), isAddition }));
+  return [0, ...cuts].map((from, at) => ({ tokens: tokens.slice(from, cuts[at]), link }));
 }
 
 /** Whether words with no food finish the phrase before ("rice, 200 g") or start the next. */
@@ -35,14 +33,17 @@ function finishes(phrase, tokens) {
   return !hasNumber(phrase.tokens) && !tokens.some(is('chat'));
 }
 
-/** Groups tokens into phrases, `{ tokens, isAddition }`, each about one food at most. */
+/** Groups tokens into phrases, `{ tokens, link }`, each about one food at most. */
 export function splitPhrases(allTokens) {
   const phrases = [];
   let waiting = [];
   for (const run of splitAtBreaks(allTokens).flatMap(splitBetweenFoods)) {
+    if (run.tokens.some(is('order')) && !run.tokens.some(is('food'))) continue;
+
     const last = phrases.at(-1);
     if (hasSubject(run.tokens)) {
-      const start = hasNumber(run.tokens) ? waiting.filter(is('figure', 'per')) : waiting;
+      const isStrayNumber = hasNumber(run.tokens) && !waiting.some(is('measure', 'figure'));
+      const start = isStrayNumber ? [] : waiting;
       phrases.push({ ...run, tokens: [...start, ...run.tokens] });
       waiting = [];
     } else if (last && waiting.length === 0 && finishes(last, run.tokens)) {
@@ -52,5 +53,5 @@ export function splitPhrases(allTokens) {
     }
   }
   const saysSomething = waiting.some(is('figure')) || (phrases.length === 0 && hasNumber(waiting));
-  return saysSomething ? [...phrases, { tokens: waiting, isAddition: false }] : phrases;
+  return saysSomething ? [...phrases, { tokens: waiting }] : phrases;
 }
