@@ -4,7 +4,7 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { createRef, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -23,6 +23,7 @@ function ThemedApp() {
   const theme = useTheme();
   const backdrop = useBackdrop();
   const launch = useAppState((state) => state.launch);
+  const isCovered = useAppState((state) => state.overlays > 0);
   const [hasFonts, fontError] = useFonts(fonts);
   const canShow = launch !== 'starting' && (hasFonts || Boolean(fontError));
 
@@ -34,9 +35,12 @@ function ThemedApp() {
     <PaperProvider theme={theme.paper}>
       <StatusBar style="auto" />
       <BlurTargetView ref={backdrop} style={[styles.fill, { backgroundColor: theme.colors.page }]}>
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          {canShow && (launch === 'ready' ? <RootStack /> : <StorageErrorScreen reason={launch} />)}
-        </ErrorBoundary>
+        <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            {canShow &&
+              (launch === 'ready' ? <RootStack /> : <StorageErrorScreen reason={launch} />)}
+          </ErrorBoundary>
+        </View>
       </BlurTargetView>
       <NoticeBar />
       <Veil />

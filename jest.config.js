@@ -20,6 +20,8 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'make-plural',
   'nanoid',
+  'p-limit',
+  'yocto-queue',
 ];
 
 function project(platform) {

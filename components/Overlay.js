@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackdrop, useTheme } from '../contexts/AppContext.js';
+import { useActions, useBackdrop, useTheme } from '../contexts/AppContext.js';
 import { SPACE } from '../theme/tokens.js';
 import Frosted from './Frosted.js';
 
@@ -22,7 +22,14 @@ export default function Overlay({ blur, justify, onBack, onPressOutside, childre
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const backdrop = useBackdrop();
+  const { countOverlay } = useActions();
   useAndroidBack(onBack);
+
+  // While any overlay is up, App hides the screens behind it from screen readers.
+  useEffect(() => {
+    countOverlay(1);
+    return () => countOverlay(-1);
+  }, [countOverlay]);
 
   return (
     <Portal>

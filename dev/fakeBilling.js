@@ -1,4 +1,5 @@
-import { addMonths, isFuture } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { isFuture } from 'date-fns/isFuture';
 import { newTrialEnd, premiumStatus, trialDaysFor, trialStatus } from '../services/trial.js';
 
 const MONTHLY_PRICE = '$4.99';

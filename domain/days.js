@@ -1,4 +1,7 @@
-import { addDays, lightFormat, parseISO, setHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
 
 // A day is the local `YYYY-MM-DD` at the time of logging. It is stored, and never worked out again.
 
@@ -20,7 +23,7 @@ export function slotAt(moment) {
 
 const USUAL_HOUR = { breakfast: 8, lunch: 13, snack: 16, dinner: 19 };
 
-/** Something logged for today was eaten now; for another day, at the slot's usual hour. */
+/** Something logged for an earlier day was eaten at the slot's usual hour; anything else, now. */
 export function eatingTime(day, slot, now) {
-  return day === dayOf(now) ? now : setHours(parseISO(day), USUAL_HOUR[slot]);
+  return day >= dayOf(now) ? now : setHours(parseISO(day), USUAL_HOUR[slot]);
 }

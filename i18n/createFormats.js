@@ -1,7 +1,7 @@
 import { dayOf, shiftDay } from '@bilberry/domain/days.js';
 import { unitOf } from '@bilberry/domain/nutrients.js';
 import { parseNumber } from '@bilberry/domain/parseNumber.js';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 function roundTo(value, decimals) {
   return Number(value.toFixed(decimals));
@@ -85,5 +85,6 @@ export function createFormats(language, t) {
     ...dateFormats(language, t),
     list: (words) => words.join(t('common.listSeparator')),
     details,
+    capitalized: (text) => text.charAt(0).toUpperCase() + text.slice(1),
   };
 }

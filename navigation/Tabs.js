@@ -49,6 +49,8 @@ export default function Tabs() {
           component={component}
           options={{
             title: t(label),
+            tabBarAccessibilityLabel: t(label),
+            tabBarButtonTestID: `tab-${name}`,
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} color={color} size={SIZE.tabIcon} />
             ),

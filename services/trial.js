@@ -1,4 +1,5 @@
-import { addDays, isFuture } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isFuture } from 'date-fns/isFuture';
 
 const TRIAL_DAYS = 3;
 

@@ -43,5 +43,7 @@ export function feedbackActions({ get, set }) {
     }
   }
 
-  return { notify, dismissNotice, undo, showError, runJob };
+  const countOverlay = (change) => set({ overlays: get().overlays + change });
+
+  return { countOverlay, notify, dismissNotice, undo, showError, runJob };
 }

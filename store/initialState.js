@@ -19,6 +19,7 @@ export function initialState({ device }) {
     afterPurchase: null,
 
     job: null,
+    overlays: 0,
     notice: null,
     analysisFailure: null,
     planFailure: null,

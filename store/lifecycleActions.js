@@ -1,5 +1,5 @@
 import { dayOf } from '@bilberry/domain/days.js';
-import { startOfTomorrow } from 'date-fns';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { AppState } from 'react-native';
 import { failPendingAnalyses } from '../database/analyses.js';
 

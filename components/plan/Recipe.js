@@ -14,7 +14,7 @@ export default function Recipe({ meal: { ingredients, steps } }) {
           {ingredients.map(({ name, qty, unit, grams }, index) => (
             <CardRow key={index} accessible>
               <Column grow>
-                <Text type="strong">{name}</Text>
+                <Text type="strong">{format.capitalized(name)}</Text>
                 <Text type="note" tone="secondary">
                   {format.amount(qty, unit, grams)}
                 </Text>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useActions } from '../../contexts/AppContext.js';
+import { useActions, useI18n } from '../../contexts/AppContext.js';
 import Card from '../Card.js';
 import Column from '../Column.js';
 import IconButton from '../IconButton.js';
@@ -20,6 +20,7 @@ function Tick({ label, isTicked, onPress }) {
 
 /** The items, each opening to its corrections. With `ticked`, each also has a checkbox. */
 export default function ItemList({ analysis: { id, items }, ticked, onTick }) {
+  const { format } = useI18n();
   const { changeItemGrams, removeItem, restoreItem } = useActions();
   const { openPaywall } = usePaywall();
   const [openIndex, setOpenIndex] = useState(null);
@@ -59,7 +60,7 @@ export default function ItemList({ analysis: { id, items }, ticked, onTick }) {
         </Row>
       ))}
       {openIndex !== null && (
-        <Sheet icon="scale" title={items[openIndex].name} onClose={close}>
+        <Sheet icon="scale" title={format.capitalized(items[openIndex].name)} onClose={close}>
           <ItemForm item={items[openIndex]} onSave={save} onRemove={remove} onUnlock={unlock} />
         </Sheet>
       )}

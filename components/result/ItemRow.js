@@ -20,7 +20,7 @@ export default function ItemRow({ item, onPress }) {
     <CardRow onPress={onPress}>
       <Column grow>
         <Text type="strong" {...struck}>
-          {item.name}
+          {format.capitalized(item.name)}
         </Text>
         <Row wrap style={styles.details}>
           <Text type="note" tone="secondary">

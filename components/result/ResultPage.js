@@ -53,7 +53,7 @@ export default function ResultPage({ analysis }) {
   }
 
   const log = useOnce(async ({ date, slot }) => {
-    const title = isFridge ? format.list(eatenNames) : titleOf(analysis);
+    const title = isFridge ? format.capitalized(format.list(eatenNames)) : titleOf(analysis);
     const isLogged = await logResult({
       sourceId: analysis.id,
       title,

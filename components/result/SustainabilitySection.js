@@ -14,7 +14,7 @@ import Text from '../Text.js';
 const GRADE_TONE = { A: 'good', B: 'good', C: 'check', D: 'caution', E: 'caution' };
 
 export default function SustainabilitySection({ analysis }) {
-  const { t } = useI18n();
+  const { t, format } = useI18n();
   const items = keptItems(analysis);
   const overall = analysis.sustainability;
   if (items.length === 0) return null;
@@ -38,7 +38,7 @@ export default function SustainabilitySection({ analysis }) {
           return (
             <CardRow key={index} accessible>
               <Column grow>
-                <Text type="note">{item.name}</Text>
+                <Text type="note">{format.capitalized(item.name)}</Text>
               </Column>
               <Badge icon="leaf" tone={GRADE_TONE[grade]} label={grade} />
             </CardRow>
