@@ -7,9 +7,9 @@ import Row from './Row.js';
 import Text from './Text.js';
 
 export default function Badge({ label, icon, tone = 'accent' }) {
-  const { colors } = useTheme();
+  const { fills } = useTheme();
   return (
-    <Row gap="xs" style={[styles.badge, { borderColor: tint(colors[tone], TINT.outline) }]}>
+    <Row gap="xs" style={[styles.badge, { borderColor: tint(fills[tone], TINT.outline) }]}>
       {icon && <Icon name={icon} tone={tone} size={SIZE.smallIcon} />}
       <Text type="badge" tone={tone}>
         {label}

@@ -8,10 +8,10 @@ import Text from './Text.js';
 
 /** A tinted card for something that the user should not miss. */
 export default function Callout({ tone, icon, title, body, footnote, children }) {
-  const { colors } = useTheme();
+  const { fills } = useTheme();
   const look = {
-    backgroundColor: tint(colors[tone], TINT.wash),
-    borderColor: tint(colors[tone], TINT.outline),
+    backgroundColor: tint(fills[tone], TINT.wash),
+    borderColor: tint(fills[tone], TINT.outline),
   };
   return (
     <Card style={look}>

@@ -8,7 +8,7 @@ import Text from './Text.js';
 export default function LabelledBar({ label, figure, share, color, height }) {
   return (
     <Column gap="xs" accessible aria-label={label} accessibilityValue={{ text: figure }}>
-      <Row wrap style={styles.words}>
+      <Row wrap lineGap="none" style={styles.words}>
         <Text type="label">{label}</Text>
         <Text type="note" tone="secondary">
           {figure}
@@ -20,5 +20,5 @@ export default function LabelledBar({ label, figure, share, color, height }) {
 }
 
 const styles = StyleSheet.create({
-  words: { justifyContent: 'space-between', rowGap: 0 },
+  words: { justifyContent: 'space-between' },
 });

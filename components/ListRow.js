@@ -10,7 +10,7 @@ export default function ListRow({ icon, label, value, tone, onPress, children })
   return (
     <Card onPress={onPress} style={styles.row}>
       <Icon name={icon} tone={tone} />
-      <Row wrap style={styles.words}>
+      <Row wrap lineGap="none" style={styles.words}>
         <Text type="strong" tone={tone} style={styles.wraps}>
           {label}
         </Text>
@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     minHeight: SIZE.button,
     paddingVertical: SPACE.sm,
   },
-  words: { flex: 1, justifyContent: 'space-between', rowGap: 0 },
+  words: { flex: 1, justifyContent: 'space-between' },
   wraps: { flexShrink: 1 },
 });

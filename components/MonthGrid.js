@@ -32,7 +32,7 @@ function MonthHeader({ month, addMonth, firstDay }) {
           {format.month(month.toString('yyyy-MM-dd'))}
         </Text>
       </Stepper>
-      <Row aria-hidden style={styles.weekdays}>
+      <Row aria-hidden gap="none" style={styles.weekdays}>
         {weekdays.map((day) => (
           <Text
             key={day}
@@ -70,6 +70,6 @@ export default function MonthGrid({ startDay, marks, lastDay, onChooseDay, onCha
 }
 
 const styles = StyleSheet.create({
-  weekdays: { gap: 0, marginBottom: SPACE.xs },
+  weekdays: { marginBottom: SPACE.xs },
   weekday: { flex: 1 },
 });

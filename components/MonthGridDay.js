@@ -9,11 +9,11 @@ import Touchable from './Touchable.js';
 /** One cell of MonthGrid, with the props that react-native-calendars gives a day. */
 export default function MonthGridDay({ date, state, marking, onPress }) {
   const { format } = useI18n();
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const isToday = useAppState(({ today }) => today === date.dateString);
   const look = {
     borderColor: isToday ? colors.text : 'transparent',
-    backgroundColor: marking ? tint(colors[marking.tone], TINT.track) : 'transparent',
+    backgroundColor: marking ? tint(fills[marking.tone], TINT.track) : 'transparent',
   };
   return (
     <Touchable

@@ -27,11 +27,14 @@ export default function NumberField({
         t('common.range', { min: format.number(range.min), max: format.number(range.max) })
       }
       trailing={
-        unit && (
-          <Text type="note" tone="secondary">
-            {unit}
-          </Text>
-        )
+        <>
+          {unit && (
+            <Text type="note" tone="secondary">
+              {unit}
+            </Text>
+          )}
+          {children}
+        </>
       }
       inputMode="decimal"
       returnKeyType="done"

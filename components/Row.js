@@ -1,11 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/tokens.js';
 
-/** Lays its children side by side. `gap` names a space. */
-export default function Row({ gap = 'sm', align = 'center', wrap = false, style, ...props }) {
+/** Lays its children side by side. `gap` names the space between them, and `lineGap` between lines. */
+export default function Row({
+  gap = 'sm',
+  lineGap = gap,
+  align = 'center',
+  wrap = false,
+  style,
+  ...props
+}) {
   return (
     <View
-      style={[styles.row, wrap && styles.wrap, { gap: SPACE[gap], alignItems: align }, style]}
+      style={[
+        styles.row,
+        wrap && styles.wrap,
+        { columnGap: SPACE[gap], rowGap: SPACE[lineGap], alignItems: align },
+        style,
+      ]}
       {...props}
     />
   );

@@ -1,7 +1,9 @@
 import { LANGUAGES } from '@bilberry/domain/languages.js';
 import { I18n } from 'i18n-js';
 import { ar, de, en, es, fr, hi, it, ja, ko, pt, ru, zh } from 'make-plural';
-import { createFormats } from './createFormats.js';
+import { dateFormats } from './dateFormats.js';
+import { numberFormats } from './numberFormats.js';
+import { textFormats } from './textFormats.js';
 import { translations } from './translations.js';
 
 const PLURAL_RULES = { ar, de, en, es, fr, hi, it, ja, ko, pt, ru, zh };
@@ -17,7 +19,7 @@ function createTranslator(language) {
     isRightToLeft,
     direction: isRightToLeft ? 'rtl' : 'ltr',
     t,
-    format: createFormats(language, t),
+    format: { ...numberFormats(language, t), ...dateFormats(language, t), ...textFormats(t) },
   };
 }
 

@@ -7,7 +7,7 @@ import { findPlan } from '../database/plans.js';
 import { listLiveShares } from '../database/shares.js';
 import { findTargetsOn } from '../database/targets.js';
 
-const RECENT_RESULTS = 6;
+const RECENT_RESULTS = 12;
 
 async function readDay(sql, date) {
   const entries = await listEntriesOn(sql, date);

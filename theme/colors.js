@@ -28,12 +28,15 @@ export const SCHEMES = {
 };
 
 export const FRUITS = {
-  bilberry: { light: '#0062CC', dark: '#409CFF' },
-  lime: { light: '#3B7200', dark: '#9BD63C' },
-  mango: { light: '#A64D00', dark: '#FFA63D' },
-  grape: { light: '#7239C2', dark: '#BF95FF' },
-  dragonFruit: { light: '#BD1461', dark: '#FF7AB2' },
+  bilberry: { light: '#0062CC', dark: '#409CFF', tile: '#0062CC' },
+  lime: { light: '#3B7200', dark: '#9BD63C', tile: '#58A700' },
+  mango: { light: '#A64D00', dark: '#FFA63D', tile: '#F27D00' },
+  grape: { light: '#7239C2', dark: '#BF95FF', tile: '#7F45D6' },
+  dragonFruit: { light: '#BD1461', dark: '#FF7AB2', tile: '#E0287C' },
 };
+
+/** What a status tone tints its cards and bars with: brighter than its text may be. */
+export const STATUS_FILLS = { caution: '#FF453A', check: '#FF9F0A', good: '#34C759' };
 
 /** Fills for tiles, bars and the ring. They are too pale to be used for text. */
 export const NUTRIENT_LOOK = {

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
-import { FRUITS, SCHEMES, TINT, tint } from './colors.js';
+import { FRUITS, SCHEMES, STATUS_FILLS, TINT, tint } from './colors.js';
 import { FONT } from './tokens.js';
 
 function paperTheme(base, colors) {
@@ -47,11 +47,12 @@ function navigationTheme(base, { page, border, text, accent }) {
 }
 
 function createTheme(scheme, fruit) {
-  const colors = { ...SCHEMES[scheme], accent: FRUITS[fruit][scheme], tile: FRUITS[fruit].light };
+  const colors = { ...SCHEMES[scheme], accent: FRUITS[fruit][scheme], tile: FRUITS[fruit].tile };
   const isDark = scheme === 'dark';
   return {
     scheme,
     colors,
+    fills: { ...colors, ...STATUS_FILLS },
     paper: paperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors),
     navigation: navigationTheme(isDark ? DarkTheme : DefaultTheme, colors),
   };

@@ -1,4 +1,4 @@
-export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 16 };
+export const SPACE = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 16 };
 
 export const RADIUS = {
   badge: 8,
@@ -30,7 +30,9 @@ export const SIZE = {
   shutter: 76,
   field: 104,
   wideField: 136,
+  fullField: 280,
   textBox: 124,
+  shelfCard: 150,
   ring: 136,
   ringStroke: 14,
   photo: 210,

@@ -17,7 +17,7 @@ const LEVEL_LOOK = { risk: statusLook.warn, highRisk: statusLook.fail };
 
 function Risks({ risks }) {
   const { t, format } = useI18n();
-  const { colors } = useTheme();
+  const { fills } = useTheme();
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
 
   if (risks === null)
@@ -40,7 +40,7 @@ function Risks({ risks }) {
               label={t(`nutrient.${key}`)}
               figure={format.details([t(`gaps.${level}`), format.percent(share)])}
               share={share}
-              color={colors[LEVEL_LOOK[level].tone]}
+              color={fills[LEVEL_LOOK[level].tone]}
             />
           </Column>
         </Row>

@@ -54,7 +54,7 @@ export default function NutrientCards({ nutrients }) {
       <NutrientCard {...energy}>
         <Row gap="md">
           <IconTile {...NUTRIENT_LOOK.kcal} />
-          <Row wrap style={styles.energy}>
+          <Row wrap lineGap="none" style={styles.energy}>
             <Column style={styles.energyWords}>
               <Text type="strong">{t('nutrient.kcal')}</Text>
               <Text type="note" tone="secondary">
@@ -84,7 +84,7 @@ export default function NutrientCards({ nutrients }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
-  energy: { flex: 1, rowGap: 0 },
+  energy: { flex: 1 },
   energyWords: { flexGrow: 1, flexBasis: '40%' },
   macro: { flexGrow: 1, minWidth: '26%' },
 });

@@ -1,6 +1,7 @@
+import { slotAt } from '@bilberry/domain/days.js';
 import { useNavigation } from '@react-navigation/native';
 import { useAppState, useI18n } from '../../contexts/AppContext.js';
-import { FAILED_TILE } from '../../theme/colors.js';
+import { FAILED_TILE, SLOT_LOOK } from '../../theme/colors.js';
 import RetryButton from '../analyze/RetryButton.js';
 import Card from '../Card.js';
 import Column from '../Column.js';
@@ -10,9 +11,9 @@ import Text from '../Text.js';
 import Thumbnail from '../Thumbnail.js';
 import Touchable from '../Touchable.js';
 
-function tileOf({ mode, status }) {
+function tileOf({ mode, status, createdAt }) {
   if (status === 'failed') return { icon: 'alert-circle-outline', color: FAILED_TILE };
-  return { icon: mode === 'shared' ? 'qrcode' : 'silverware-fork-knife' };
+  return mode === 'shared' ? { icon: 'qrcode' } : SLOT_LOOK[slotAt(new Date(createdAt))];
 }
 
 export default function HistoryRow({ summary }) {

@@ -22,7 +22,7 @@ export default function ItemRow({ item, onPress }) {
         <Text type="strong" {...struck}>
           {format.capitalized(item.name)}
         </Text>
-        <Row wrap style={styles.details}>
+        <Row wrap lineGap="none">
           <Text type="note" tone="secondary">
             {item.removed ? t('result.removed') : reading}
           </Text>
@@ -45,6 +45,5 @@ export default function ItemRow({ item, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  details: { rowGap: 0 },
   struck: { textDecorationLine: 'line-through' },
 });

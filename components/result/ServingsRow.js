@@ -3,7 +3,7 @@ import { MAX_SERVINGS } from '@bilberry/domain/limits.js';
 import { useActions, useI18n } from '../../contexts/AppContext.js';
 import Card from '../Card.js';
 import Column from '../Column.js';
-import IconButton from '../IconButton.js';
+import PlusMinus from '../PlusMinus.js';
 import Row from '../Row.js';
 import Text from '../Text.js';
 
@@ -22,19 +22,12 @@ export default function ServingsRow({ analysis }) {
             {t('result.whole', { amount: format.nutrient('kcal', wholeNutrients(analysis).kcal) })}
           </Text>
         </Column>
-        <IconButton
-          icon="minus"
-          fill="row"
-          label={t('result.fewerServings')}
-          disabled={fewer < 1}
-          onPress={() => changeServings(id, fewer)}
-        />
-        <IconButton
-          icon="plus"
-          fill="row"
-          label={t('result.moreServings')}
-          disabled={more > MAX_SERVINGS}
-          onPress={() => changeServings(id, more)}
+        <PlusMinus
+          lessLabel={t('result.fewerServings')}
+          moreLabel={t('result.moreServings')}
+          canLessen={fewer >= 1}
+          canAdd={more <= MAX_SERVINGS}
+          onStep={(direction) => changeServings(id, direction > 0 ? more : fewer)}
         />
       </Row>
     </Card>
