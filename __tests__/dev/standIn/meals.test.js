@@ -72,6 +72,12 @@ test('an unknown food is unread', async () => {
   assert.deepEqual(unread, ['flurbs']);
 });
 
+test('an everyday word with an amount of its own is unread', async () => {
+  const { unread } = await read('2 apples and 200 g of rock');
+
+  assert.deepEqual(unread, ['rock']);
+});
+
 test('an unknown kind of a known food is unread as a whole', async () => {
   const { unread } = await read('kangaroo steak, chicken chettinad');
 

@@ -44,6 +44,12 @@ test('what only the method measures out is added', async () => {
   assert.equal(generics.at(-1), 'honey');
 });
 
+test('a method needs no heading, and a cooking time does not start it', async () => {
+  const text = 'Mince\nCook time: 30 mins\n500 g beef mince\n1 onion\nFry the mince and onion.';
+
+  assert.deepEqual(await genericsIn(text), ['ground beef, raw', 'onion, raw']);
+});
+
 test('ingredients are raw or dry', async () => {
   const generics = await genericsIn('Pilaf (serves 2): 150 g rice, 2 boneless, skinless thighs');
 

@@ -26,10 +26,23 @@ function splitBetweenFoods({ tokens, link }) {
   return [0, ...cuts].map((from, at) => ({ tokens: tokens.slice(from, cuts[at]), link }));
 }
 
+/** An everyday word that is measured out, as in "200 g of rock", was meant as a food. */
+function withMeasuredWord(run) {
+  if (hasSubject(run.tokens) || !hasNumber(run.tokens)) return run;
+  const isMeasured = (at) =>
+    is('measure')(run.tokens.slice(0, at).findLast(({ key }) => key !== 'of'));
+  const tokens = run.tokens.map((token, at) =>
+    is('chat')(token) && !/(ed|ly)$/.test(token.key) && isMeasured(at)
+      ? { ...token, kind: 'unknown' }
+      : token,
+  );
+  return { ...run, tokens };
+}
+
 /** Whether words with no food finish the phrase before ("rice, 200 g") or start the next. */
 function finishes(phrase, tokens) {
   if (!hasNumber(tokens)) return !tokens.some(is('article'));
-  if (hasWeight(tokens)) return !hasWeight(phrase.tokens);
+  if (hasWeight(tokens)) return !hasWeight(phrase.tokens) && !is('chat')(tokens.at(-1));
   return !hasNumber(phrase.tokens) && !tokens.some(is('chat'));
 }
 
@@ -37,7 +50,7 @@ function finishes(phrase, tokens) {
 export function splitPhrases(allTokens) {
   const phrases = [];
   let waiting = [];
-  for (const run of splitAtBreaks(allTokens).flatMap(splitBetweenFoods)) {
+  for (const run of splitAtBreaks(allTokens).flatMap(splitBetweenFoods).map(withMeasuredWord)) {
     if (run.tokens.some(is('order')) && !run.tokens.some(is('food'))) continue;
 
     const last = phrases.at(-1);

@@ -14,11 +14,11 @@ const SERVINGS = new RegExp(
 const INGREDIENTS_HEADING = /^ingredients?\b[^\n\d,]{0,20}$|\bingredients?:/im;
 const METHOD_HEADING =
   /^(method|instructions?|directions?|preparation|steps|notes?)$|\b(method|instructions?|directions?|steps):/im;
-const COOKING_VERBS = `preheat heat mix whisk combine add put place pour bake boil cook stir beat \
+const COOKING_VERBS = `preheat heat mix whisk combine put place pour bake boil cook stir beat \
 melt chop bring serve simmer blend fry sift cut drain season toss rinse soak grease saute`;
 const FIRST_STEP = new RegExp(
-  String.raw`(?<=^|\. )(step \d|(\d+[.)] )?(in a|(mash|brown|roast|grill|toast|cream|slice) the|${COOKING_VERBS.replaceAll(' ', '|')})\b(?![ -](fry|fried|up|of)\b))`,
-  'im',
+  String.raw`(?<=^|\. )(step \d|(\d+[.)] )?(in a|add (all|everything)|(add|mash|brown|roast|grill|toast|cream|slice) the|${COOKING_VERBS.replaceAll(' ', '|')})\b(?!:|[ -](fry|fried|up|of|time)\b))`,
+  'gim',
 );
 // A pack lists its ingredients on one line, with no amounts other than percentages.
 const PACK_INGREDIENTS = /\bingredients:(?:[^\n\d.]|[\d.]+ ?%)+(?=$|\.)/im;
@@ -35,8 +35,8 @@ function cutAt(text, pattern) {
 function cutOffMethod(text) {
   const byHeading = cutAt(text, METHOD_HEADING);
   if (byHeading) return byHeading;
-  const byVerb = cutAt(text, FIRST_STEP);
-  return byVerb && hasAmounts(byVerb[0]) ? byVerb : [text, ''];
+  const step = [...text.matchAll(FIRST_STEP)].find(({ index }) => hasAmounts(text.slice(0, index)));
+  return step ? [text.slice(0, step.index), text.slice(step.index)] : [text, ''];
 }
 
 /** "Pancakes" above flour, eggs and milk is a title. Above bacon and coffee it is a food. */
@@ -47,7 +47,7 @@ function isDishOf(line, list) {
 }
 
 function cutOffTitle(text, isRecipe) {
-  const [, line, mark, list] = text.trim().match(/^([^\d\n:.]+)([\n:.])(.+)$/s) ?? [];
+  const [, line, mark, list] = text.match(/^([^\d\n:.]+)([\n:.])(.+)$/s) ?? [];
   if (!line || !hasAmounts(list)) return ['', text];
   const isAmountOfLine = mark === ':' && /^ ?[\d.,]+ ?\p{L}{0,5}(\n|,|$)/u.test(list);
   const isTitle = isRecipe || (mark === ':' && !isAmountOfLine) || isDishOf(line, list);
