@@ -11,9 +11,9 @@ import {
 } from './verdicts.js';
 
 /** Finding nothing is worth only as much as the search was, and the note says how much. */
-function nothingFound({ tags, names }, modelWasAsked) {
+function nothingFound({ tags, names, looseWords }, modelWasAsked) {
   if (modelWasAsked) return verdict('ok', 'notFound');
-  if (names.length > 0) return verdict('ok', 'nameNotFound');
+  if (names.length > 0 || looseWords.length > 0) return verdict('ok', 'nameNotFound');
   return tags.length > 0 ? verdict('ok', 'notFound') : verdict('warn', 'notChecked');
 }
 

@@ -28,7 +28,7 @@ export const MEDICINE_RULES = {
   digoxinOrThiazide: [{ code: 'liquorice', tags: ['liquorice'], source: 'FDA', rulesOut: true }],
   levothyroxine: [
     { code: 'lessAbsorbed', tags: ['soy', 'walnut'], source: 'MedlinePlus' },
-    { code: 'lessAbsorbed', tags: ['coffee'], source: 'NHS' },
+    { code: 'lessAbsorbed', tags: ['coffee', 'caffeine'], source: 'NHS' },
     { code: 'fibre', nutrient: 'fiberG', from: 10, source: 'MedlinePlus', isAboutTiming: true },
   ],
   bisphosphonate: [{ code: 'anyFood', source: 'NHS' }],
@@ -69,7 +69,7 @@ export const CONDITION_RULES = {
   ],
   highBloodPressure: [
     { code: 'sodium', nutrient: 'sodiumMg', from: 600, source: 'NIH' },
-    { code: 'liquorice', tags: ['liquorice'], source: 'NIH', rulesOut: true },
+    { code: 'liquorice', tags: ['liquorice'], source: 'FDA', rulesOut: true },
   ],
   kidneyDisease: [
     { code: 'starFruit', tags: ['starFruit'], source: 'NIH', rulesOut: true },

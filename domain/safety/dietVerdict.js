@@ -41,8 +41,11 @@ function netCarbsVerdict({ nutrients }) {
 }
 
 function meatWithDairyVerdict({ signOf }) {
-  const hasBoth = ['meat', 'milk'].every((tag) => signOf([tag])?.strength === 'contains');
-  return hasBoth ? verdict('fail', 'meatWithDairy', signOf(['milk']).item) : undefined;
+  const [meat, dairy] = [signOf(['meat']), signOf(['milk'])];
+  const bothAre = (...strengths) =>
+    [meat, dairy].every((sign) => strengths.includes(sign?.strength));
+  if (bothAre('contains')) return verdict('fail', 'meatWithDairy', dairy.item);
+  return bothAre('contains', 'mentioned') ? verdict('warn', 'mentioned', dairy.item) : undefined;
 }
 
 export function dietVerdict(diet, evidence) {

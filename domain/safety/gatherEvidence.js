@@ -3,7 +3,7 @@ import { readFood } from './readFood.js';
 import { typedWords } from './searchable.js';
 
 /** How a tag can show in a food, strongest first. Each is also a note code. */
-const STRENGTHS = ['contains', 'removed', 'mayContain', 'mentioned'];
+const STRENGTHS = ['contains', 'removed', 'mentioned', 'mayContain'];
 
 const IS_A_KIND_OF = new Map([
   ['pork', 'meat'],
@@ -59,9 +59,11 @@ function impliedSigns(sign) {
  */
 export function gatherEvidence(food) {
   const { items, names, texts } = readFood(food);
-  const direct = [...items.flatMap(signsOnItem), ...signsInWords([...names, ...texts])];
-  const shared = signsOnShare(food).filter(({ tag }) => !direct.some((sign) => sign.tag === tag));
-  const found = [...direct, ...shared];
+  const found = [
+    ...items.flatMap(signsOnItem),
+    ...signsInWords([...names, ...texts]),
+    ...signsOnShare(food),
+  ];
   const all = [...found, ...found.flatMap(impliedSigns)];
   const signs = STRENGTHS.flatMap((strength) => all.filter((sign) => sign.strength === strength));
   return {

@@ -1,11 +1,11 @@
-import { foldText } from '../foldText.js';
 import { subjectsOf } from './subjectsOf.js';
 
-/** "Warfarin", "warfarin 5 mg" and "Coumadin" are alike, so a changed dose keeps its cautions. */
+/** "Warfarin 3 mg", "warfarin 5 mg" and "Coumadin" are alike, so a new dose keeps its cautions. */
 function areAlike(one, other) {
-  const [first, second] = [foldText(one.name), foldText(other.name)];
   return (
-    first.includes(second) || second.includes(first) || one.ids.some((id) => other.ids.includes(id))
+    one.words.some((word) => other.words.includes(word)) ||
+    one.ids.some((id) => other.ids.includes(id)) ||
+    one.name === other.name
   );
 }
 

@@ -28,10 +28,12 @@ function formsOf(word) {
   return [...inside, ...alone].join(',');
 }
 
+/** Whether every word of the name stands whole. Two Chinese or Japanese characters count as whole. */
 function isCalled(folded, name) {
+  if (!name.every((word) => folded.includes(stemOf(word)))) return false;
   const stems = folded.split(' ').map(stemOf);
-  return name.every((word) =>
-    isUnspaced(word) && word.length > 1 ? folded.includes(word) : stems.includes(stemOf(word)),
+  return name.every(
+    (word) => (isUnspaced(word) && word.length > 1) || stems.includes(stemOf(word)),
   );
 }
 
@@ -51,14 +53,14 @@ function nameFinder(names, synonyms) {
 }
 
 /** Seeks an allergen that no tag covers. An item of that name fails, and a looser match warns. */
-export function nameVerdict({ names, synonyms }, evidence) {
-  if (names.length === 0) return undefined;
+export function nameVerdict({ names, looseWords, synonyms }, evidence) {
+  if ([names, looseWords, synonyms].every((list) => list.length === 0)) return undefined;
   const called = evidence.names.find(
     ({ item, folded }) => !item.removed && names.some((name) => isCalled(folded, name)),
   );
   if (called) return verdict('fail', 'nameFound', called.item.name);
 
-  const findName = nameFinder(names, synonyms);
+  const findName = nameFinder([...names, ...looseWords.map((word) => [word])], synonyms);
   for (const text of [...evidence.names, ...evidence.texts]) {
     const match = findName(text.folded);
     if (match) return verdict('warn', 'nameFound', text.item?.name ?? typedWords(text, match));

@@ -7,53 +7,53 @@ import { searchWordList } from './wordList.js';
 
 const findOtherWords = stemFinder(
   [
-    ...Object.values(OTHER_ALLERGENS).map((stems) => ({ table: 'others', stems })),
+    ...Object.values(OTHER_ALLERGENS).map((stems) => ({ tags: [], stems })),
     { isFiller: true, stems: ALLERGY_FILLERS },
     { isQualifier: true, stems: FOOD_QUALIFIERS },
   ],
   [OTHER_LOOKALIKES],
 );
 
-function findAllergenWords(folded) {
-  return [...searchWordList(folded).foods, ...findOtherWords(folded)];
+function findAllergenNames(folded) {
+  const tagNames = searchWordList(folded).foods.filter(({ row }) => row.table === 'names');
+  return [...tagNames, ...findOtherWords(folded)];
 }
 
-/** Cashew belongs to the tree nuts. A dish that holds several allergens belongs to none. */
-function familyOf({ tags }) {
-  const allergens = tags.filter((tag) => ALLERGENS.includes(tag));
-  return allergens.length === 1 ? allergens : [];
+/** Cashew belongs to the tree nuts. A dish that holds several allergens belongs to no family. */
+function familiesOf(words) {
+  return searchWordList(` ${words.join(' ')} `).foods.flatMap(({ row }) => {
+    const allergens = row.tags.filter((tag) => ALLERGENS.includes(tag));
+    return allergens.length === 1 ? allergens : [];
+  });
 }
 
 function meaningOf({ rows, words, unknownWords }) {
-  const fold = (list) => list.map((word) => word.folded);
-  const tags = rows.filter(({ table }) => table === 'names').flatMap((row) => row.tags);
-  const synonyms = rows.filter(({ table }) => table === 'others').map((row) => row.stems);
-  const isOnlyTags =
-    rows.length > 0 && rows.every((row) => row.tags?.some((t) => tags.includes(t)));
-  const isOnlyOther = synonyms.length > 0 && words.length === 1;
-  const names = [isOnlyTags ? [] : fold(words), ...fold(unknownWords).map((word) => [word])];
+  const tags = rows.flatMap((row) => row.tags);
+  const looseWords = unknownWords.map((word) => word.folded);
   return {
     tags,
-    relatedTags: isOnlyOther ? [] : rows.filter((row) => row.tags).flatMap(familyOf),
-    names: names.filter((name) => name.length > 0),
-    synonyms,
+    relatedTags: familiesOf(looseWords),
+    names: tags.length === 0 && words.length > 0 ? [words.map((word) => word.folded)] : [],
+    looseWords,
+    synonyms: rows.filter((row) => row.tags.length === 0).map((row) => row.stems),
   };
 }
 
 /**
- * What an allergen of a profile means: the food `tags` that it names, the `relatedTags` of its
- * family, and for what no tag covers, the `names` (each a list of words) and `synonyms` to seek.
+ * What an allergen of a profile means: the food `tags` that it names, and the `relatedTags` of
+ * its family. What no tag covers is sought by its whole `names` (each a list of words), by each
+ * of its `looseWords`, and by lists of `synonyms`.
  */
 export function readAllergen(allergen) {
-  if (ALLERGENS.includes(allergen)) {
-    return { tags: [allergen], relatedTags: [], names: [], synonyms: [] };
-  }
-  const meanings = readList(allergen, findAllergenWords).map(meaningOf);
-  const all = (key) => meanings.flatMap((meaning) => meaning[key]);
+  const meanings = ALLERGENS.includes(allergen)
+    ? [{ tags: [allergen] }]
+    : readList(allergen, findAllergenNames).map(meaningOf);
+  const all = (key) => meanings.flatMap((meaning) => meaning[key] ?? []);
   return {
     tags: all('tags'),
     relatedTags: all('relatedTags'),
     names: all('names'),
+    looseWords: all('looseWords'),
     synonyms: all('synonyms'),
   };
 }

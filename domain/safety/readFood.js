@@ -1,5 +1,5 @@
 import { mentionsIn } from './mentionsIn.js';
-import { searchable } from './searchable.js';
+import { searchable, wholeWords } from './searchable.js';
 
 function readText(text, language) {
   const { words, folded } = searchable(text);
@@ -20,10 +20,10 @@ function readNames(item, language) {
 
 /** In a recipe made with rice noodles, "drain the noodles" means those noodles. */
 function withoutSubstitutes(text, substitutes) {
-  const mentions = text.mentions.filter(
-    ({ tag, stem }) => !substitutes.some((other) => other.tag === tag && other.stem === stem),
-  );
-  return { ...text, mentions };
+  const refersBack = (mention) =>
+    substitutes.some(({ tag, stem }) => tag === mention.tag && stem === mention.stem) &&
+    wholeWords(text.folded, mention).start === mention.start;
+  return { ...text, mentions: text.mentions.filter((mention) => !refersBack(mention)) };
 }
 
 /**

@@ -20,9 +20,11 @@ function findingOf(rule, evidence) {
 
 /** The cautions that the rules of one medicine or condition give about a food. */
 export function ruleCautions({ kind, name, rules }, evidence) {
-  return rules.flatMap((rule) => {
+  const cautions = rules.flatMap((rule) => {
     const finding = findingOf(rule, evidence);
     const { code, source, rulesOut = false } = rule;
     return finding ? [{ kind, subject: name, code, source, rulesOut, ...finding }] : [];
   });
+  const saysTheSame = (one) => (other) => one.code === other.code && one.item === other.item;
+  return cautions.filter((caution, index) => cautions.findIndex(saysTheSame(caution)) === index);
 }

@@ -28,7 +28,8 @@ function subjectsIn(entry, kind, find, rulesById) {
   return readList(entry, find).map((part) => {
     const ids = [...new Set(part.rows.flatMap((row) => row.ids))];
     const rules = ids.flatMap((id) => rulesById[id]);
-    return { kind, name: part.typed, ids, rules, unchecked: unrecognised(part) };
+    const words = part.words.map((word) => word.folded);
+    return { kind, name: part.typed, words, ids, rules, unchecked: unrecognised(part) };
   });
 }
 
@@ -39,12 +40,14 @@ function medicinesIn(entry) {
 function conditionsIn(entry) {
   const kind = 'condition';
   if (!CONDITIONS.includes(entry)) return subjectsIn(entry, kind, findConditions, CONDITION_RULES);
-  return [{ kind, name: entry, ids: [entry], rules: CONDITION_RULES[entry], unchecked: [] }];
+  return [
+    { kind, name: entry, words: [], ids: [entry], rules: CONDITION_RULES[entry], unchecked: [] },
+  ];
 }
 
 /**
- * Each medicine and condition of a profile: its `name` as typed, the `ids` that it was recognised
- * as, their `rules`, and whatever in it stays `unchecked`.
+ * Each medicine and condition of a profile: its `name` as typed, its `words` without the dose,
+ * the `ids` that it was recognised as, their `rules`, and whatever in it stays `unchecked`.
  */
 export function subjectsOf({ medications = [], conditions = [] }) {
   const subjects = [...medications.flatMap(medicinesIn), ...conditions.flatMap(conditionsIn)];
