@@ -13,6 +13,7 @@ export default function NumberField({
   value,
   width = SIZE.field,
   onChangeText,
+  children,
 }) {
   const { t, format } = useI18n();
   const { fontScale } = useWindowDimensions();

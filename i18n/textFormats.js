@@ -1,5 +1,7 @@
+const keepUnitWithNumber = (fact) => fact.replace(/(\d) /g, '$1\u00a0');
+
 /** Short facts on one line, leaving out the ones that are absent. */
-export const details = (facts) => facts.filter(Boolean).join(' · ');
+export const details = (facts) => facts.filter(Boolean).map(keepUnitWithNumber).join(' · ');
 
 export function textFormats(t) {
   return {

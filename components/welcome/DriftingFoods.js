@@ -76,7 +76,7 @@ export default function DriftingFoods() {
 }
 
 const styles = StyleSheet.create({
-  area: { height: '52%', minHeight: FOODS.length * SIZE.largeTile },
+  area: { height: '52%', minHeight: FOODS.length * SIZE.shutter },
   food: { position: 'absolute' },
   label: {
     flexDirection: 'row',

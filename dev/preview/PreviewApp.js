@@ -14,8 +14,8 @@ async function prepare() {
   const services = previewServices();
   await Promise.all([loadAsync({ MaterialDesignIcons: iconFont }), keepQrReaderLocal()]);
   if (window.location.search === '?sample') {
-    window.history.replaceState(null, '', '/');
     await loadSampleWeek(services);
+    window.history.replaceState(null, '', '/');
   }
   return services;
 }

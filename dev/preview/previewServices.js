@@ -25,7 +25,8 @@ const direction = {
   async set(rightToLeft) {
     if (rightToLeft === direction.isRightToLeft()) return;
     localStorage.setItem('direction', rightToLeft ? 'rtl' : 'ltr');
-    window.location.reload();
+    // Nothing more may run on a page that is going away.
+    await new Promise(() => window.location.reload());
   },
 };
 
