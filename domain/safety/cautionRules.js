@@ -10,6 +10,8 @@ const alcohol = (code, source) => ({ code, tags: ['alcohol'], source, rulesOut: 
 export const MEDICINE_RULES = {
   vitaminKAntagonist: [
     { code: 'vitaminK', nutrient: 'vitaminKMcg', from: 60, source: 'NHS' },
+    // Food tables leave out natto's vitamin K2, so the word list has a tag of its own for it.
+    { code: 'natto', tags: ['natto'], source: 'NIH', rulesOut: true },
     { code: 'bleeding', tags: ['grapefruit', 'cranberry'], source: 'NHS', rulesOut: true },
     alcohol('alcoholBleeding', 'NHS'),
   ],

@@ -22,6 +22,7 @@ export const NOTE_CODES = [
 /** The cautions that the app translates. A caution with the code `ai` brings its own text. */
 export const CAUTION_CODES = [
   'vitaminK',
+  'natto',
   'bleeding',
   'grapefruit',
   'lessAbsorbed',

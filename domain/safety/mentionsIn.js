@@ -1,8 +1,10 @@
 import { wholeWords } from './searchable.js';
 import { searchWordList } from './wordList.js';
 
-function isWithin(span, { start, end }) {
-  return span.start <= start && end <= span.end;
+function tagsClearedBy(labels, { start, end }) {
+  return labels
+    .filter((label) => label.start <= start && end <= label.end)
+    .flatMap((label) => label.row.tags);
 }
 
 /** The one food after a label, so that "gluten-free bread and beer" leaves the beer alone. */
@@ -35,19 +37,20 @@ export function mentionsIn(folded, language) {
   const matches = found.foods.filter(
     ({ row }) => row.table !== 'falseFriends' || row.language === language,
   );
-  const labels = found.labels.map((label) => ({
-    ...label,
-    food: describedFood(label, folded, matches),
-  }));
+  const described = found.labels.map((label) => {
+    const { start, end } = describedFood(label, folded, matches);
+    return { ...label, start, end };
+  });
 
   const mentions = [];
   const substitutes = [];
-  for (const { row, stem, start, end } of matches) {
+  for (const match of matches) {
+    const { row, stem, start, end } = match;
+    const replaced = tagsClearedBy(described, match);
+    const partOfLabel = tagsClearedBy(found.labels, match);
     for (const tag of row.tags) {
-      const mention = { tag, stem, start, end };
-      const clearing = labels.filter((label) => label.row.tags.includes(tag));
-      if (clearing.some((label) => isWithin(label.food, mention))) substitutes.push(mention);
-      else if (!clearing.some((label) => isWithin(label, mention))) mentions.push(mention);
+      if (replaced.includes(tag)) substitutes.push({ tag, stem, start, end });
+      else if (!partOfLabel.includes(tag)) mentions.push({ tag, stem, start, end });
     }
   }
   return { mentions, substitutes };

@@ -3,7 +3,8 @@ import { foldText } from '../foldText.js';
 const UNSEEN = /\p{Cf}|\u0640/gu;
 const STRAY_MARKS = /(?<![\p{L}\p{M}])\p{M}+/gu;
 const JOINERS = /(?<=\S)[-‐'’](?=\S)/g;
-const NUMBERS_AND_KATAKANA = /\p{N}+|[ァ-ヺ][ァ-ヺー]*/gu;
+// An additive's number, such as E220, stays one word.
+const NUMBERS_AND_KATAKANA = /(?<!(?<!\p{L})[Ee]\d{0,3})\p{N}+|[ァ-ヺ][ァ-ヺー]*/gu;
 const PUNCTUATION = /[^\p{L}\p{M}\p{N} ][^\p{L}\p{M}\p{N}]*/gu;
 const UNSPACED_SCRIPT = /[\u3040-\u9fff]/;
 

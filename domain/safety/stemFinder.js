@@ -4,8 +4,8 @@ function emptyNode() {
   return { next: new Map(), entries: [] };
 }
 
-function addStems(root, list, meaning) {
-  for (const stem of foldStems(list)) {
+function addStems(root, stems, meaning) {
+  for (const stem of stems) {
     let node = root;
     for (const letter of stem.split('')) {
       if (!node.next.has(letter)) node.next.set(letter, emptyNode());
@@ -17,9 +17,15 @@ function addStems(root, list, meaning) {
 
 function buildTrie(rows, lookalikeTables) {
   const root = emptyNode();
-  for (const row of rows) addStems(root, row.stems, { row });
+  const known = new Set();
+  for (const row of rows) {
+    const stems = foldStems(row.stems);
+    for (const stem of stems) known.add(stem.trim());
+    addStems(root, stems, { row });
+  }
   for (const [mistakenFor, list] of lookalikeTables.flatMap(Object.entries)) {
-    addStems(root, list, { hides: foldStems(mistakenFor) });
+    const hides = foldStems(mistakenFor);
+    if (hides.some((stem) => known.has(stem))) addStems(root, foldStems(list), { hides });
   }
   return root;
 }

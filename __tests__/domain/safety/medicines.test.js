@@ -71,6 +71,10 @@ test('the word list rules out a food whose tag the model missed', () => {
   assert.deepEqual({ item, rulesOut }, { item: 'Stilton', rulesOut: true });
 });
 
+test('natto is cautioned with warfarin though its vitamin K figure is low', () => {
+  assert.deepEqual(cautionCodes(typed('納豆巻き'), { medications: ['warfarin'] }), ['natto']);
+});
+
 test('a medicine listed twice is cautioned once', () => {
   assert.deepEqual(cautionCodes(kaleAndRice, { medications: ['warfarin', 'warfarin, foozol'] }), [
     'vitaminK',

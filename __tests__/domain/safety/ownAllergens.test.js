@@ -53,6 +53,8 @@ for (const [words, text] of [
   ['荔枝过敏', '我吃了荔枝'],
   ['الرمان', 'عصير رمان'],
   ['पपीता', 'पपीते का रस'],
+  ['E621', 'salt, e621'],
+  ['E220', 'white wine'],
   ['fresas', 'strawberries'],
   ['tomato', 'chips with ketchup'],
   ['sesame seeds', 'hummus'],

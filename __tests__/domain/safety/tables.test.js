@@ -5,12 +5,13 @@ import { LANGUAGE_CODES } from '@bilberry/domain/languages.js';
 import { NUTRIENTS } from '@bilberry/domain/nutrients.js';
 import { CONDITION_RULES, MEDICINE_RULES } from '@bilberry/domain/safety/cautionRules.js';
 import { CAUTION_CODES } from '@bilberry/domain/safety/codes.js';
+import { mentionsIn } from '@bilberry/domain/safety/mentionsIn.js';
 import { CONDITION_NAMES } from '@bilberry/domain/safety/names/conditions.js';
 import { MEDICINE_NAMES } from '@bilberry/domain/safety/names/medicines.js';
-import { foldStems } from '@bilberry/domain/safety/searchable.js';
-import { tagsInText } from '@bilberry/domain/safety/tagsInText.js';
+import { foldStems, searchable } from '@bilberry/domain/safety/searchable.js';
 import { VOCABULARIES } from '@bilberry/domain/safety/wordList.js';
 
+const WORD_TAGS = [...FOOD_TAGS, 'natto'];
 const RULES = [MEDICINE_RULES, CONDITION_RULES].flatMap(Object.values).flat();
 const TAG_TABLES = Object.values(VOCABULARIES).flatMap(({ lookalikes, ...tables }) =>
   Object.values(tables),
@@ -22,15 +23,16 @@ test('every language has a vocabulary', () => {
   assert.deepEqual(new Set(Object.keys(VOCABULARIES)), new Set(LANGUAGE_CODES));
 });
 
-test('the word list covers the food tags and no others', () => {
-  assert.deepEqual(new Set(TAG_TABLES.flatMap(idsIn)), new Set(FOOD_TAGS));
+test('the word list covers the food tags and natto', () => {
+  assert.deepEqual(new Set(TAG_TABLES.flatMap(idsIn)), new Set(WORD_TAGS));
 });
 
 for (const [language, { names, foods, falseFriends, lookalikes }] of Object.entries(VOCABULARIES)) {
   test(`every word of "${language}" gives its tags when it is typed`, () => {
     const lost = [names, foods, falseFriends].flatMap(Object.entries).flatMap(([tags, list]) =>
       list.split(',').filter((word) => {
-        const found = tagsInText({ inputText: word.replaceAll('_', ''), language });
+        const { folded } = searchable(word.replaceAll('_', ''));
+        const found = mentionsIn(folded, language).mentions.map(({ tag }) => tag);
         return !tags.split(' ').every((tag) => found.includes(tag));
       }),
     );
@@ -69,7 +71,7 @@ test('the rules give exactly the listed caution codes', () => {
 });
 
 test('the rules watch only known tags and nutrients', () => {
-  const known = [...FOOD_TAGS, ...NUTRIENTS.map(({ key }) => key)];
+  const known = [...WORD_TAGS, ...NUTRIENTS.map(({ key }) => key)];
   const watched = RULES.flatMap((rule) => rule.tags ?? rule.nutrient ?? []);
 
   assert.deepEqual(

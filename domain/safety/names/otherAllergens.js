@@ -19,7 +19,7 @@ export const OTHER_ALLERGENS = {
     냉면, कुट्टू`,
   chicken: `chicken, _pollo_, poulet, hähnchen, _huhn, frango, куриц, курин, دجاج, 鶏, チキン, 鸡,
     닭, 치킨, चिकन, मुर्ग`,
-  chickpea: `chickpea, chick pea, garbanzo, hummus, houmous, falafel, _gram flour, _besan_, _chana_,
+  chickpea: `chickpea, chick pea, garbanzo, hummus, houmous, falafel, _besan_, _chana_,
     pois chiche, kichererbse, _ceci_, grão de bico, _нут_, _нута_, _нутом_, хумус, _حمص, الحمص,
     ひよこ豆, 鹰嘴豆, 병아리콩, _चना_, _चने_, छोले, बेसन`,
   citrus: `citrus, orange, lemon, _lime_, _limes_, grapefruit, mandarin, tangerine, clementine,

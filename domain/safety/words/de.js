@@ -115,5 +115,6 @@ export const de = {
     lachs: 'flachs, lachsschinken',
     hafer: 'schäfer',
     walnuss: 'walnussgroß',
+    rahm: 'rahmen',
   },
 };

@@ -148,4 +148,5 @@ export const enFoods = {
   'tyramine highPurine': 'yeast extract, vegemite, bovril',
   'gluten egg fish': 'okonomiyaki',
   'gluten egg mollusc': 'takoyaki',
+  natto: '_natto',
 };

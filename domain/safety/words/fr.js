@@ -36,9 +36,9 @@ export const fr = {
     'milk egg': 'crème anglaise, crème pâtissière, crème caramel, île flottante',
     egg: 'sabayon, _rouille_, gribiche',
     gluten: `farine, _pain_, _pains_, pain de mie, _orge_, seigle, épeautre, semoule, boulgour,
-      _pâtes_, nouille, coquillette, chapelure, _panée, _panés_, tartine, biscotte, pâte feuilletée,
+      _pâtes_, nouille, coquillette, chapelure, _panés_, tartine, biscotte, pâte feuilletée,
       pâte brisée, pâte sablée, taboulé, fougasse, _tourte_, feuilleté, vol au vent, _quenelle,
-      flammekueche, kouign`,
+      flammekueche, kouign, _panée_, _panées_`,
     'gluten egg milk': `gâteau, _tarte_, _tartes_, tartelette, gaufre, madeleine, beignet,
       clafoutis, gougère, mille feuille, millefeuille, chouquette, pain perdu, viennoiserie,
       cannelé`,
@@ -104,5 +104,6 @@ export const fr = {
     bœuf: 'tomate cœur de bœuf, tomates cœur de bœuf',
     caille: 'lait caillé, œuf de caille, œufs de caille',
     fève: 'fève tonka, fève de cacao',
+    bier: 'gibier',
   },
 };

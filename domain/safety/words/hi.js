@@ -69,6 +69,7 @@ export const hi = {
     fruitJuice: 'संतरे का रस, संतरे का जूस, सेब का रस, सेब का जूस',
     'coffee caffeine': 'कॉफी',
     caffeine: '_चाय',
+    'natto soy tyramine': 'नाट्टो, नट्टो',
   },
   falseFriends: {
     egg: '_anda_, _ande_',
@@ -91,5 +92,6 @@ export const hi = {
     पूरी: 'पूरी तरह',
     फिश: 'शेलफिश',
     'वेज बिरयानी, veg biryani': 'नॉन वेज बिरयानी, नॉनवेज बिरयानी, non veg biryani',
+    रोटी: 'प्रोटीन, कैरोटीन',
   },
 };

@@ -102,5 +102,6 @@ export const it = {
     'pasta, spaghetti': 'pasta di sesamo, pasta di curry, pasta di acciughe, spaghetti squash',
     caffeina: 'decaffeina, senza caffeina',
     semola: 'semolato',
+    gelato: 'surgelato, congelato',
   },
 };

@@ -89,6 +89,7 @@ export const ko = {
     fruitJuice: '오렌지 주스, 오렌지주스, 사과 주스, 사과주스',
     'coffee caffeine': '커피, 아메리카노, 에스프레소, 카페라떼, 카푸치노',
     caffeine: '녹차, 홍차, 말차, _콜라_',
+    natto: '낫토, 낫또, 청국장',
   },
   falseFriends: {},
   freeOf: {

@@ -11,7 +11,7 @@ export const pt = {
     mustard: 'mostarda',
     celery: '_aipo_, salsão',
     lupin: 'tremoço',
-    pork: '_porco, _suína',
+    pork: '_suína, _porco_, _porcos_',
     beef: 'carne bovina, carne de boi',
     honey: '_mel_',
     mushroom: 'cogumelo',
@@ -89,5 +89,7 @@ export const pt = {
       massa de pimentão`,
     caju: 'suco de caju',
     vinho: 'vinagre de vinho',
+    pão: 'pla pao, kung pao',
+    almond: 'almôndega',
   },
 };

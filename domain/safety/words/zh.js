@@ -77,6 +77,7 @@ export const zh = {
     caffeine: '绿茶, 红茶, 奶茶, 乌龙茶, 普洱, 可乐, 红牛',
     tyramine: '泡菜, 酸菜, 腊肠, 腊肉',
     'crustacean mollusc': 'xo酱, 佛跳墙',
+    natto: '纳豆',
   },
   falseFriends: {},
   freeOf: {
