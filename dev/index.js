@@ -1,6 +1,6 @@
-import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
-import PhoneApp from './PhoneApp.js';
-import PreviewApp from './preview/PreviewApp.js';
+import { startPreview } from './preview/startPreview.js';
+import { startOnPhone } from './startOnPhone.js';
 
-registerRootComponent(Platform.OS === 'web' ? PreviewApp : PhoneApp);
+if (Platform.OS === 'web') startPreview();
+else startOnPhone();

@@ -1,6 +1,6 @@
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import App from '../../App.js';
 import { loadSampleWeek } from '../loadSampleWeek.js';
@@ -10,32 +10,23 @@ import { previewServices } from './previewServices.js';
 // A phone mirrors left-aligned text by itself.
 const MIRRORED_TEXT = '[style*="text-align: left"] { text-align: right !important }';
 
-async function prepare() {
+/** The app in a browser, with stand-ins for what a browser lacks. */
+export async function startPreview() {
   const services = previewServices();
   await Promise.all([loadAsync({ MaterialDesignIcons: iconFont }), keepQrReaderLocal()]);
+
   if (window.location.search === '?sample') {
     await loadSampleWeek(services);
     window.history.replaceState(null, '', '/');
   }
-  return services;
-}
 
-/** The app in a browser, with stand-ins for what a browser lacks. */
-export default function PreviewApp() {
-  const [services, setServices] = useState(null);
-
-  useEffect(() => {
-    prepare().then(setServices);
-  }, []);
-
-  if (!services) return null;
   const isMirrored = services.direction.isRightToLeft();
-  return (
+  registerRootComponent(() => (
     <View dir={isMirrored ? 'rtl' : 'ltr'} style={styles.page}>
       {isMirrored && <style>{MIRRORED_TEXT}</style>}
       <App services={services} />
     </View>
-  );
+  ));
 }
 
 const styles = StyleSheet.create({
