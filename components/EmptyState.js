@@ -26,7 +26,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xxl,
   },
   words: { alignItems: 'center', marginBottom: SPACE.md },
 });

@@ -33,6 +33,7 @@ export default function SearchableList({
           data={items}
           renderItem={({ item }) => <View style={styles.row}>{drawItem(item)}</View>}
           ListEmptyComponent={search.trim() ? noMatch : whenEmpty}
+          ListEmptyComponentStyle={styles.empty}
           onEndReached={onEndReached}
           contentContainerStyle={{ paddingBottom: insets.bottom }}
           maintainVisibleContentPosition={{ disabled: true }}
@@ -45,5 +46,6 @@ export default function SearchableList({
 }
 
 const styles = StyleSheet.create({
+  empty: { paddingTop: SPACE.xxl * 2 },
   row: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm },
 });

@@ -9,7 +9,7 @@ export default function ThemeRow() {
   const chosen = useAppState((state) => state.settings.fruit);
   const describe = (fruit) => ({
     label: t(`fruit.${fruit}`),
-    leading: <IconTile icon="palette" color={FRUITS[fruit].light} />,
+    leading: <IconTile icon="palette" color={FRUITS[fruit].tile} />,
   });
   return (
     <ChoiceRow
