@@ -17,6 +17,8 @@ configure({ asyncUtilTimeout: 10_000 });
 const NEVER_ASKED = { ...camera };
 beforeEach(() => {
   Object.assign(camera, NEVER_ASKED);
+  // The app runs on real timers, SQLite and HTTP, so its updates arrive outside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 export const user = userEvent.setup();
