@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../contexts/AppContext.js';
 import { SPACE } from '../theme/tokens.js';
 import Card from './Card.js';
+import Column from './Column.js';
 import Input from './Input.js';
 import Row from './Row.js';
 import Text from './Text.js';
 
-/** An input in a card that lights up with focus. `caption` stands above it and `error` below. */
+/** An input in a card, with `caption` above it, `error` below it and `children` beside it. */
 export default function Field({ caption, error, leading, trailing, style, inputStyle, ...input }) {
   const { colors } = useTheme();
   const [hasFocus, setFocus] = useState(false);
@@ -21,33 +22,36 @@ export default function Field({ caption, error, leading, trailing, style, inputS
         style,
       ]}
     >
-      {caption && (
-        <Text type="note" tone="secondary" style={styles.caption}>
-          {caption}
-        </Text>
-      )}
-      <Row>
-        {leading}
-        <Input
-          label={caption}
-          onFocus={() => setFocus(true)}
-          onBlur={() => setFocus(false)}
-          style={inputStyle}
-          {...input}
-        />
-        {trailing}
-      </Row>
-      {error && (
-        <Text type="badge" tone="caution" role="alert" style={styles.error}>
-          {error}
-        </Text>
-      )}
+      <Column grow>
+        {caption && (
+          <Text type="note" tone="secondary" style={styles.caption}>
+            {caption}
+          </Text>
+        )}
+        <Row>
+          {leading}
+          <Input
+            label={caption}
+            onFocus={() => setFocus(true)}
+            onBlur={() => setFocus(false)}
+            style={inputStyle}
+            {...input}
+          />
+          {trailing}
+        </Row>
+        {error && (
+          <Text type="badge" tone="caution" role="alert" style={styles.error}>
+            {error}
+          </Text>
+        )}
+      </Column>
+      {children && <Row>{children}</Row>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 0, paddingVertical: SPACE.xs },
+  field: { flexDirection: 'row', paddingVertical: SPACE.xs },
   caption: { marginTop: SPACE.xs, marginBottom: -SPACE.xs },
   error: { marginBottom: SPACE.xs },
 });

@@ -28,14 +28,11 @@ export default function NumberField({
         t('common.range', { min: format.number(range.min), max: format.number(range.max) })
       }
       trailing={
-        <>
-          {unit && (
-            <Text type="note" tone="secondary">
-              {unit}
-            </Text>
-          )}
-          {children}
-        </>
+        unit && (
+          <Text type="note" tone="secondary">
+            {unit}
+          </Text>
+        )
       }
       inputMode="decimal"
       returnKeyType="done"
@@ -43,7 +40,9 @@ export default function NumberField({
       selectTextOnFocus
       style={[styles.field, { flexBasis: width * fontScale }]}
       inputStyle={styles.number}
-    />
+    >
+      {children}
+    </Field>
   );
 }
 

@@ -36,7 +36,7 @@ function useSlide(onClose) {
  * Shown for as long as it is rendered. A form keeps its state in a child of the sheet: state from
  * outside reaches the portal a frame late, which makes the cursor of a text field jump.
  */
-export default function Sheet({ icon, title, onClose, children }) {
+export default function Sheet({ icon, title, onClose, footer, children }) {
   const { t } = useI18n();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -44,7 +44,13 @@ export default function Sheet({ icon, title, onClose, children }) {
 
   return (
     <Overlay blur={BLUR.sheet} justify="flex-end" onBack={onClose} onPressOutside={onClose}>
-      <Animated.View style={[styles.sheet, { backgroundColor: colors.page }, position]}>
+      <Animated.View
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.page, paddingBottom: insets.bottom },
+          position,
+        ]}
+      >
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.head}>
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
@@ -63,12 +69,10 @@ export default function Sheet({ icon, title, onClose, children }) {
             </Row>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.xl }]}
-        >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        {footer && <View style={styles.content}>{footer}</View>}
       </Animated.View>
     </Overlay>
   );
@@ -84,5 +88,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
   },
   title: { flex: 1 },
-  content: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs },
+  content: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.lg,
+  },
 });

@@ -15,7 +15,12 @@ export default function EntrySheet({ entry, onClose }) {
   }
 
   return (
-    <Sheet icon="pencil" title={entry.title} onClose={onClose}>
+    <Sheet
+      icon="pencil"
+      title={entry.title}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
       <NutrientCards nutrients={entry.nutrients} />
       <PortionPicker
         portion={entry.portion}
@@ -23,7 +28,6 @@ export default function EntrySheet({ entry, onClose }) {
       />
       <SlotPicker slot={entry.slot} onChange={(slot) => changeEntry(entry.id, { slot })} />
       <Button kind="danger" label={t('log.remove')} onPress={remove} />
-      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

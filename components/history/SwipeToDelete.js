@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useI18n, useTheme } from '../../contexts/AppContext.js';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens.js';
@@ -9,6 +10,7 @@ import Touchable from '../Touchable.js';
 export default function SwipeToDelete({ onDelete, children }) {
   const { t, isRightToLeft } = useI18n();
   const { colors } = useTheme();
+  const [isSwiping, setSwiping] = useState(false);
 
   const drawButton = () => (
     <Touchable
@@ -24,14 +26,17 @@ export default function SwipeToDelete({ onDelete, children }) {
     <Swipeable
       renderLeftActions={isRightToLeft ? drawButton : undefined}
       renderRightActions={isRightToLeft ? undefined : drawButton}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableWillOpen={onDelete}
     >
-      {children}
+      <View style={isSwiping && styles.untappable}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  untappable: { pointerEvents: 'box-only' },
   button: {
     alignItems: 'center',
     width: SIZE.wideField,

@@ -59,10 +59,9 @@ export default function LogBar({ kcal, disabled, onLog }) {
         />
       </Row>
       {sheetDay && (
-        <Sheet icon="calendar-check" title={t('log.choose')} onClose={close}>
+        <Sheet icon="calendar-check" title={t('log.choose')} footer={logButton} onClose={close}>
           <SlotPicker slot={slot} onChange={setSlot} />
           <DayPicker day={sheetDay} lastDay={today} onChange={setSheetDay} />
-          {logButton}
         </Sheet>
       )}
     </>
