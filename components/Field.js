@@ -9,7 +9,16 @@ import Row from './Row.js';
 import Text from './Text.js';
 
 /** An input in a card, with `caption` above it, `error` below it and `children` beside it. */
-export default function Field({ caption, error, leading, trailing, style, inputStyle, ...input }) {
+export default function Field({
+  caption,
+  error,
+  leading,
+  trailing,
+  children,
+  style,
+  inputStyle,
+  ...input
+}) {
   const { colors } = useTheme();
   const [hasFocus, setFocus] = useState(false);
 
