@@ -58,7 +58,9 @@ export function buildApp({ settings, model, imageModel, logStream, deadlineMs = 
   });
   app.addHook('onResponse', logResponse);
   app.addHook('onClose', () => database.close());
-  app.register(helmet);
+  app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  });
   app.register(rateLimit, { global: false });
 
   app.get('/health', async () => ({ status: 'ok' }));

@@ -16,7 +16,8 @@ async function listeningUrl(stdout) {
 
 /**
  * Runs a server entry as its own process. Resolves, once it listens, to an `apiCaller` with its
- * `pid` and `stop()`, which resolves to the exit code. Rejects with what it printed if it exits.
+ * `pid`, its `log` stream, and `stop()`, which resolves to the exit code. If it exits instead,
+ * rejects with what it printed.
  */
 export async function spawnServer(env, entry = 'server/main.js') {
   const child = spawn(process.execPath, [entry], { cwd: ROOT, env: { ...process.env, ...env } });
@@ -30,6 +31,7 @@ export async function spawnServer(env, entry = 'server/main.js') {
   return {
     ...apiCaller(url),
     pid: child.pid,
+    log: child.stdout,
     stop() {
       child.kill('SIGTERM');
       return exitCode;

@@ -1,16 +1,19 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { ApiError } from '../ApiError.js';
 
+// Named, so that PostgreSQL plans it once for each connection.
+const READ_SHARE = {
+  name: 'readShare',
+  text: 'SELECT content, expires_at <= now() AS expired FROM shares WHERE code = $1',
+};
+
 const unguessable = () => randomBytes(16).toString('base64url');
 const hashOf = (token) => createHash('sha256').update(token).digest();
 
 export function createShareStore(database) {
   /** The share as the JSON text that was stored. */
   async function readJson(code) {
-    const { rows } = await database.query(
-      'SELECT content, expires_at <= now() AS expired FROM shares WHERE code = $1',
-      [code],
-    );
+    const { rows } = await database.query(READ_SHARE, [code]);
     if (rows.length === 0) throw new ApiError('notFound');
     if (rows[0].expired) throw new ApiError('shareGone');
     return rows[0].content;
