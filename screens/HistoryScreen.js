@@ -2,18 +2,16 @@ import { useState } from 'react';
 import Button from '../components/Button.js';
 import EmptyState from '../components/EmptyState.js';
 import HistoryRow from '../components/history/HistoryRow.js';
-import SwipeToDelete from '../components/history/SwipeToDelete.js';
 import Screen from '../components/Screen.js';
 import SearchableList from '../components/SearchableList.js';
 import ScanShareButton from '../components/share/ScanShareButton.js';
 import TabHeader from '../components/TabHeader.js';
-import { useActions, useI18n, useQuery } from '../contexts/AppContext.js';
+import { useI18n, useQuery } from '../contexts/AppContext.js';
 
 const PAGE_SIZE = 50;
 
 export default function HistoryScreen({ navigation }) {
   const { t } = useI18n();
-  const { deleteAnalysis } = useActions();
   const [page, setPage] = useState({ search: '', limit: PAGE_SIZE });
   const summaries = useQuery('history', page);
 
@@ -22,11 +20,7 @@ export default function HistoryScreen({ navigation }) {
   }
 
   // The key stops the list from handing a swiped-open row to another analysis.
-  const drawRow = (item) => (
-    <SwipeToDelete key={item.id} onDelete={() => deleteAnalysis(item.id)}>
-      <HistoryRow summary={item} />
-    </SwipeToDelete>
-  );
+  const drawRow = (item) => <HistoryRow key={item.id} summary={item} />;
 
   const nothing = (
     <EmptyState icon="history" title={t('history.empty.title')} body={t('history.empty.body')}>

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useI18n, useTheme } from '../../contexts/AppContext.js';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens.js';
@@ -7,10 +6,9 @@ import Icon from '../Icon.js';
 import Touchable from '../Touchable.js';
 
 /** A swipe towards the start of the line deletes. The button behind serves screen readers too. */
-export default function SwipeToDelete({ onDelete, children }) {
+export default function SwipeToDelete({ onDelete, onSwipingChange, children }) {
   const { t, isRightToLeft } = useI18n();
   const { colors } = useTheme();
-  const [isSwiping, setSwiping] = useState(false);
 
   const drawButton = () => (
     <Touchable
@@ -26,17 +24,16 @@ export default function SwipeToDelete({ onDelete, children }) {
     <Swipeable
       renderLeftActions={isRightToLeft ? drawButton : undefined}
       renderRightActions={isRightToLeft ? undefined : drawButton}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableWillOpen={onDelete}
     >
-      <View style={isSwiping && styles.untappable}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  untappable: { pointerEvents: 'box-only' },
   button: {
     alignItems: 'center',
     width: SIZE.wideField,
