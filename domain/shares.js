@@ -1,16 +1,21 @@
 import { z } from 'zod';
 import { foodTagsSchema, itemSchema } from './analysis.js';
 import { BIOACTIVES } from './bioactives.js';
+import { titleOf } from './corrections.js';
 import { LANGUAGE_CODES } from './languages.js';
-import { MAX_ITEM_GRAMS, MAX_ITEMS, MAX_SERVINGS, MAX_TITLE_LENGTH } from './limits.js';
+import {
+  MAX_ITEM_GRAMS,
+  MAX_ITEMS,
+  MAX_MINUTES,
+  MAX_SERVINGS,
+  MAX_STEP_LENGTH,
+  MAX_STEPS,
+  MAX_TITLE_LENGTH,
+} from './limits.js';
 import { SLOTS } from './meal.js';
 import { amountOf, NUTRIENTS, nutrientSet, nutrientSetSchema } from './nutrients.js';
 import { tagsInText } from './safety/tagsInText.js';
 import { GRADES } from './sustainability.js';
-
-export const MAX_STEPS = 30;
-export const MAX_STEP_LENGTH = 1000;
-export const MAX_MINUTES = 7 * 24 * 60;
 
 // Far beyond any real food, and near enough that sums and ratios stay finite on the phone.
 const MIN_AMOUNT = 1e-9;
@@ -117,8 +122,10 @@ export const shareSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
+/** A renamed result goes under its new name, and keeps the warnings of its first. */
 export function analysisShare(analysis) {
-  return shareSchema.parse({ kind: 'analysis', data: analysis });
+  const data = { ...analysis, title: titleOf(analysis), textTags: tagsInText(analysis) };
+  return shareSchema.parse({ kind: 'analysis', data });
 }
 
 export function planShare({ date, country, meals }) {

@@ -122,3 +122,9 @@ for (const text of [
     assert.equal(codeInShareLink(text), null);
   });
 }
+
+test('a renamed result is shared under its new name, with the warnings of its first', () => {
+  const { data } = analysisShare(anAnalysis({ title: 'Sesame noodles', ownTitle: 'Lunch' }));
+  assert.equal(data.title, 'Lunch');
+  assert.ok(data.textTags.includes('sesame'));
+});

@@ -1,6 +1,5 @@
 import { LANGUAGES } from '@bilberry/domain/languages.js';
-import { MAX_ITEMS } from '@bilberry/domain/limits.js';
-import { MAX_MINUTES, MAX_STEP_LENGTH, MAX_STEPS } from '@bilberry/domain/shares.js';
+import { MAX_ITEMS, MAX_MINUTES, MAX_STEP_LENGTH, MAX_STEPS } from '@bilberry/domain/limits.js';
 import { z } from 'zod';
 import { countryName } from '../plan/countryName.js';
 import { foodSchema, GENERIC_NAME_RULE, nameSchema, quantitySchema } from './foodDescription.js';
