@@ -1,17 +1,20 @@
 import { foldStems } from './searchable.js';
 
+// The trie branches on a stem's first letters only. A deeper one takes far longer to build.
+const TRIE_DEPTH = 3;
+
 function emptyNode() {
   return { next: new Map(), entries: [] };
 }
 
-function addStems(root, stems, meaning) {
-  for (const stem of stems) {
+function addStems(root, stems, { row, hides }) {
+  for (const spaced of stems) {
     let node = root;
-    for (const letter of stem.split('')) {
-      if (!node.next.has(letter)) node.next.set(letter, emptyNode());
-      node = node.next.get(letter);
+    for (let at = 0; at < Math.min(spaced.length, TRIE_DEPTH); at += 1) {
+      if (!node.next.has(spaced[at])) node.next.set(spaced[at], emptyNode());
+      node = node.next.get(spaced[at]);
     }
-    node.entries.push({ ...meaning, stem: stem.trim(), offset: stem.startsWith(' ') ? 1 : 0 });
+    node.entries.push({ row, hides, spaced });
   }
 }
 
@@ -30,13 +33,20 @@ function buildTrie(rows, lookalikeTables) {
   return root;
 }
 
+/** The spaces that tie a stem to the edges of a word are no part of its match. */
+function matchAt(from, { row, hides, spaced }) {
+  const stem = spaced.trim();
+  const start = spaced.startsWith(' ') ? from + 1 : from;
+  return { row, hides, stem, start, end: start + stem.length };
+}
+
 function everyMatch(root, folded) {
   const matches = [];
   for (let from = 0; from < folded.length; from += 1) {
     let node = root.next.get(folded[from]);
     for (let at = from + 1; node; at += 1) {
-      for (const { row, hides, stem, offset } of node.entries) {
-        matches.push({ row, hides, stem, start: from + offset, end: from + offset + stem.length });
+      for (const entry of node.entries) {
+        if (folded.startsWith(entry.spaced, from)) matches.push(matchAt(from, entry));
       }
       node = node.next.get(folded[at]);
     }
