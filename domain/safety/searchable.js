@@ -5,12 +5,15 @@ const STRAY_MARKS = /(?<![\p{L}\p{M}])\p{M}+/gu;
 const JOINERS = /(?<=\S)[-‐'’](?=\S)/g;
 // An additive's number, such as E220, stays one word.
 const NUMBERS_AND_KATAKANA = /(?<!(?<!\p{L})[Ee]\d{0,3})\p{N}+|[ァ-ヺ][ァ-ヺー]*/gu;
-const PUNCTUATION = /[^\p{L}\p{M}\p{N} ][^\p{L}\p{M}\p{N}]*/gu;
+// The range of emoji that holds the foods. Each counts as a word, and not as punctuation.
+const EMOJI = /[\u{1f32d}-\u{1fadf}]/gu;
+const PUNCTUATION =
+  /[^\p{L}\p{M}\p{N}\u{1f32d}-\u{1fadf} ][^\p{L}\p{M}\p{N}\u{1f32d}-\u{1fadf}]*/gu;
 const UNSPACED_SCRIPT = /[\u3040-\u9fff]/;
 
 // A run of katakana counts as a word, which tells タラ (cod) from the verb ending たら.
 function separateWords(text) {
-  return text.replace(JOINERS, ' ').replace(NUMBERS_AND_KATAKANA, ' $& ');
+  return text.replace(JOINERS, ' ').replace(NUMBERS_AND_KATAKANA, ' $& ').replace(EMOJI, ' $& ');
 }
 
 /**

@@ -1,8 +1,9 @@
 import { CONDITIONS } from '../restrictions.js';
 import { CONDITION_RULES, MEDICINE_RULES } from './cautionRules.js';
+import { misspellingFinder } from './misspellingFinder.js';
 import { CONDITION_LOOKALIKES, CONDITION_NAMES } from './names/conditions.js';
 import { CONDITION_FILLERS, DOSE_FILLERS, MEDICINE_QUALIFIERS } from './names/fillers.js';
-import { MEDICINE_LOOKALIKES, MEDICINE_NAMES } from './names/medicines.js';
+import { MEDICINE_LOOKALIKES, MEDICINE_NAMES, NOT_MISSPELLINGS } from './names/medicines.js';
 import { readList, unrecognised } from './readList.js';
 import { stemFinder } from './stemFinder.js';
 
@@ -19,27 +20,33 @@ const findMedicines = stemFinder(
   [MEDICINE_LOOKALIKES],
 );
 
+const findMisspelt = misspellingFinder(nameRows(MEDICINE_NAMES), NOT_MISSPELLINGS);
+
 const findConditions = stemFinder(
   [...nameRows(CONDITION_NAMES), { isFiller: true, stems: CONDITION_FILLERS }],
   [CONDITION_LOOKALIKES],
 );
 
-function subjectsIn(entry, kind, find, rulesById) {
-  return readList(entry, find).map((part) => {
-    const ids = [...new Set(part.rows.flatMap((row) => row.ids))];
-    const rules = ids.flatMap((id) => rulesById[id]);
-    const words = part.words.map((word) => word.folded);
-    return { kind, name: part.typed, words, ids, rules, unchecked: unrecognised(part) };
-  });
+function subjectOf(part, kind, rulesById, guessedRows = []) {
+  const ids = [...new Set([...part.rows, ...guessedRows].flatMap((row) => row.ids))];
+  const rules = ids.flatMap((id) => rulesById[id]);
+  const words = part.words.map((word) => word.folded);
+  return { kind, name: part.typed, words, ids, rules, unchecked: unrecognised(part) };
 }
 
+/** A misspelt name gets its rules but stays unchecked too, because the guess may be wrong. */
 function medicinesIn(entry) {
-  return subjectsIn(entry, 'medication', findMedicines, MEDICINE_RULES);
+  return readList(entry, findMedicines).map((part) => {
+    const guessedRows = part.unknownWords.flatMap((word) => findMisspelt(word.folded));
+    return subjectOf(part, 'medication', MEDICINE_RULES, guessedRows);
+  });
 }
 
 function conditionsIn(entry) {
   const kind = 'condition';
-  if (!CONDITIONS.includes(entry)) return subjectsIn(entry, kind, findConditions, CONDITION_RULES);
+  if (!CONDITIONS.includes(entry)) {
+    return readList(entry, findConditions).map((part) => subjectOf(part, kind, CONDITION_RULES));
+  }
   return [
     { kind, name: entry, words: [], ids: [entry], rules: CONDITION_RULES[entry], unchecked: [] },
   ];

@@ -21,7 +21,8 @@ import { zh } from './words/zh.js';
  *   freeOf       substitutes made without the tag; `*` stands for the food that a label describes
  *   lookalikes   keyed by a stem: the phrases in which that stem means something else
  *
- * A stem matches anywhere inside a text, unless `_` ties it to the edge of a word.
+ * A stem matches anywhere inside a text, unless `_` ties it to the edge of a word. A phrase that
+ * can also mean the real thing is never cleared: "yogur de coco" is usually dairy.
  */
 export const VOCABULARIES = { ar, de, en, es, fr, hi, it, ja, ko, pt, ru, zh };
 

@@ -63,6 +63,35 @@ for (const [medicine, tag, codes] of [
   });
 }
 
+for (const [name, slip] of [
+  ['warfrin', 'a missing letter'],
+  ['warfarrin', 'an extra letter'],
+  ['Cumadin 5 mg', 'a missing letter and a dose'],
+  ['warfrain', 'two letters swapped'],
+  ['warferine', 'a wrong letter and an ending'],
+  ['варфорин', 'a wrong letter in Cyrillic'],
+]) {
+  test(`"${name}", with ${slip}, gets the cautions of warfarin`, () => {
+    assert.deepEqual(cautionCodes(kaleAndRice, { medications: [name] }), ['vitaminK']);
+  });
+}
+
+test('a misspelt medicine is still listed as unchecked', () => {
+  assert.deepEqual(checkSafety(kaleAndRice, { medications: ['warfrin'] }).unchecked, ['warfrin']);
+});
+
+for (const [name, lookalike, tag] of [
+  ['fluvastatin', 'lovastatin', 'grapefruit'],
+  ['Celexa', 'Celebrex', 'alcohol'],
+  ['Avil', 'Advil', 'alcohol'],
+  ['inulin', 'insulin', 'alcohol'],
+  ['L-tirosina', 'tiroxina', 'soy'],
+]) {
+  test(`${name} is not taken for ${lookalike}`, () => {
+    assert.deepEqual(cautionCodes(containing(tag), { medications: [name] }), []);
+  });
+}
+
 test('the word list rules out a food whose tag the model missed', () => {
   const [{ item, rulesOut }] = checkSafety(typed('rice with Stilton'), {
     medications: ['phenelzine'],
