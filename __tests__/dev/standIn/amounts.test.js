@@ -53,6 +53,10 @@ test('amounts may follow their foods with no commas', async () => {
   );
 });
 
+test('a size may follow its food', async () => {
+  assert.equal((await itemIn('fries (large)')).grams, (await itemIn('large fries')).grams);
+});
+
 test('the milk in coffee is a splash', async () => {
   const { items } = await read('coffee with milk');
 

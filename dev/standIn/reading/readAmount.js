@@ -68,7 +68,8 @@ function exactAmount(amounts, tokens, food) {
 function householdAmount([stated], tokens, subject) {
   const before = tokens.slice(0, tokens.indexOf(subject));
   const lead = before.slice(before.findLastIndex(is('eating')) + 1);
-  if (!stated && !lead.some(is('article', 'measure', 'size'))) return undefined;
+  const impliesOne = lead.some(is('article', 'measure', 'size')) || is('size')(tokens.at(-1));
+  if (!stated && !impliesOne) return undefined;
 
   const quantity = stated?.quantity ?? 1;
   const next = tokens[before.length + 1];

@@ -2,7 +2,7 @@ import { parseIngredient } from 'parse-ingredient';
 import { corrected, isChat } from './spelling.js';
 import { VOCABULARY, wordsIn } from './vocabulary.js';
 
-const MOST_WORDS_IN_A_NAME = 8;
+const MOST_WORDS_IN_A_NAME = 12;
 const THOUSANDS_COMMA = /(?<=[1-9]\d*),(?=\d{3}\b)/g;
 // Clock times, prices, list numbers, and the lean-to-fat ratio of mince.
 const NOT_AMOUNTS = /\b\d{1,2}:\d\d\b|[$£€] ?[\d.,]+|^\d+[.)](?= )|\b[789]\d\/\d\d?\b/gm;
