@@ -6,7 +6,7 @@ import { createRef, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import NoticeBar from './components/NoticeBar.js';
 import Veil from './components/Veil.js';
@@ -34,16 +34,22 @@ function ThemedApp() {
   return (
     <PaperProvider theme={theme.paper}>
       <StatusBar style="auto" />
-      <BlurTargetView ref={backdrop} style={[styles.fill, { backgroundColor: theme.colors.page }]}>
-        <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            {canShow &&
-              (launch === 'ready' ? <RootStack /> : <StorageErrorScreen reason={launch} />)}
-          </ErrorBoundary>
-        </View>
-      </BlurTargetView>
-      <NoticeBar />
-      <Veil />
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        {/* Our own host keeps sheets and dialogs inside the error boundary. */}
+        <Portal.Host>
+          <BlurTargetView
+            ref={backdrop}
+            style={[styles.fill, { backgroundColor: theme.colors.page }]}
+          >
+            <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
+              {canShow &&
+                (launch === 'ready' ? <RootStack /> : <StorageErrorScreen reason={launch} />)}
+            </View>
+          </BlurTargetView>
+          <NoticeBar />
+          <Veil />
+        </Portal.Host>
+      </ErrorBoundary>
     </PaperProvider>
   );
 }

@@ -11,7 +11,7 @@ export default function Badge({ label, icon, tone = 'accent' }) {
   return (
     <Row gap="xs" style={[styles.badge, { borderColor: tint(fills[tone], TINT.outline) }]}>
       {icon && <Icon name={icon} tone={tone} size={SIZE.smallIcon} />}
-      <Text type="badge" tone={tone}>
+      <Text type="badge" tone={tone} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -19,7 +19,9 @@ export default function Badge({ label, icon, tone = 'accent' }) {
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   badge: {
+    maxWidth: '100%',
     minHeight: SIZE.icon,
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.badge,

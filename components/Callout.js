@@ -15,7 +15,7 @@ export default function Callout({ tone, icon, title, body, footnote, children })
   };
   return (
     <Card style={look}>
-      <Row gap="md" align="flex-start" accessible role="alert" aria-live="polite">
+      <Row gap="md" align="flex-start" accessible role="alert">
         <Icon name={icon} tone={tone} />
         <Column grow>
           <Text type="strong" tone={tone}>

@@ -8,7 +8,7 @@ export default function Frosted({ target, intensity = BLUR.chip, tint, style, ..
   const { scheme } = useTheme();
   return (
     <BlurView
-      blurMethod="dimezisBlurView"
+      blurMethod="dimezisBlurViewSdk31Plus"
       blurTarget={target}
       intensity={intensity}
       tint={tint ?? scheme}

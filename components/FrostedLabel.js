@@ -7,8 +7,8 @@ import Text from './Text.js';
 /** Words over a photo or the camera. */
 export default function FrostedLabel({ target, label, style }) {
   return (
-    <Frosted target={target} tint="dark" style={[styles.chip, style]}>
-      <Text type="label" align="center" aria-live="polite" style={styles.label}>
+    <Frosted target={target} tint="dark" aria-live="polite" style={[styles.chip, style]}>
+      <Text type="label" align="center" style={styles.label}>
         {label}
       </Text>
     </Frosted>

@@ -1,23 +1,28 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { Portal, Snackbar } from 'react-native-paper';
 import { useActions, useAppState, useI18n } from '../contexts/AppContext.js';
 import { MOTION, RADIUS, SIZE, SPACE, TYPE } from '../theme/tokens.js';
 import { haptics } from './haptics.js';
 import Text from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
+import { useKeyboardHeight } from './useKeyboardHeight.js';
 
-export default function NoticeBar() {
+const FOOTER_HEIGHT = SIZE.button + SPACE.xxl;
+
+function Notice({ notice: { error, message, isSuccess, onUndo } }) {
   const { t } = useI18n();
   const { dismissNotice, undo } = useActions();
-  const notice = useAppState((state) => state.notice);
+  const bottom = useKeyboardHeight() || FOOTER_HEIGHT;
+  const headline = t(error ? `error.${error}.title` : message);
+  useAnnouncement(headline);
 
   useEffect(() => {
-    if (notice?.error) haptics.error();
-    if (notice?.isSuccess) haptics.success();
-  }, [notice]);
+    if (error) haptics.error();
+    if (isSuccess) haptics.success();
+  }, [error, isSuccess]);
 
-  if (!notice) return null;
-  const undoAction = notice.onUndo && {
+  const undoButton = {
     label: t('common.undo'),
     labelStyle: TYPE.label,
     contentStyle: styles.undo,
@@ -25,28 +30,38 @@ export default function NoticeBar() {
   };
   return (
     <Snackbar
-      key={notice.id}
       visible
       duration={MOTION.notice}
       onDismiss={dismissNotice}
-      action={undoAction}
-      wrapperStyle={styles.aboveFooter}
+      action={onUndo && undoButton}
+      wrapperStyle={[styles.wrapper, { bottom }]}
       style={styles.bar}
     >
-      {notice.error && (
-        <Text type="label" tone="page">
-          {t(`error.${notice.error}.title`)}
+      <Text type={error ? 'label' : 'note'} tone="page">
+        {headline}
+      </Text>
+      {error && (
+        <Text type="note" tone="page">
+          {t(`error.${error}.body`)}
         </Text>
       )}
-      <Text type="note" tone="page">
-        {t(notice.message ?? `error.${notice.error}.body`)}
-      </Text>
     </Snackbar>
   );
 }
 
+/** Each notice gets a new portal, which puts it above any sheet that is open. */
+export default function NoticeBar() {
+  const notice = useAppState((state) => state.notice);
+  if (!notice) return null;
+  return (
+    <Portal key={notice.id}>
+      <Notice notice={notice} />
+    </Portal>
+  );
+}
+
 const styles = StyleSheet.create({
-  aboveFooter: { bottom: SIZE.button + SPACE.xxl, paddingHorizontal: SPACE.sm },
+  wrapper: { paddingHorizontal: SPACE.sm },
   bar: { borderRadius: RADIUS.button },
   undo: { minHeight: SIZE.touch },
 });

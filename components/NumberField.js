@@ -36,6 +36,7 @@ export default function NumberField({
       }
       inputMode="decimal"
       returnKeyType="done"
+      inputAccessoryViewButtonLabel={t('common.done')}
       maxLength={12}
       selectTextOnFocus
       style={[styles.field, { flexBasis: width * fontScale }]}

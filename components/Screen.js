@@ -5,19 +5,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../contexts/AppContext.js';
 import { SIZE, SPACE } from '../theme/tokens.js';
 import Frosted from './Frosted.js';
-import { useKeyboardShown } from './useKeyboardShown.js';
+import { useKeyboardHeight } from './useKeyboardHeight.js';
 
 /**
- * The frame of every page. The `footer` floats over the foot of the content, and joins the end of
- * it while the keyboard is up, so that neither covers a field. A page that brings its own list
- * sets `scrolls` to false.
+ * The frame of every page. The `footer` floats over the foot of the content. While the keyboard is
+ * up it docks between the two, so that it covers no field. A page that brings its own list sets
+ * `scrolls` to false.
  */
 export default function Screen({ header, footer, scrolls = true, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const content = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
-  const isKeyboardShown = useKeyboardShown();
+  const isKeyboardShown = useKeyboardHeight() > 0;
   const isFooterFloating = Boolean(footer) && !isKeyboardShown;
 
   const page = { backgroundColor: colors.page };
@@ -25,7 +25,7 @@ export default function Screen({ header, footer, scrolls = true, children }) {
   const footerLook = {
     backgroundColor: colors.frost,
     borderColor: colors.border,
-    paddingBottom: Math.max(insets.bottom, SPACE.md),
+    paddingBottom: isKeyboardShown ? SPACE.md : Math.max(insets.bottom, SPACE.md),
   };
 
   return (
@@ -41,16 +41,15 @@ export default function Screen({ header, footer, scrolls = true, children }) {
             contentContainerStyle={[styles.content, roomBelow]}
           >
             {children}
-            {isKeyboardShown && footer}
           </ScrollView>
         ) : (
           children
         )}
       </BlurTargetView>
-      {isFooterFloating && (
+      {footer && (
         <Frosted
           target={content}
-          style={styles.floating}
+          style={isFooterFloating && styles.floating}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
           <View style={[styles.footer, footerLook]}>{footer}</View>

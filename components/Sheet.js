@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,9 +41,10 @@ export default function Sheet({ icon, title, onClose, footer, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { position, drag } = useSlide(onClose);
+  const pressOutside = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
 
   return (
-    <Overlay blur={BLUR.sheet} justify="flex-end" onBack={onClose} onPressOutside={onClose}>
+    <Overlay blur={BLUR.sheet} justify="flex-end" onBack={onClose} onPressOutside={pressOutside}>
       <Animated.View
         style={[
           styles.sheet,

@@ -18,7 +18,7 @@ export default function Touchable({
   disabled,
   onPress,
   style,
-  children,
+  ...props
 }) {
   const scale = useSharedValue(1);
   const pressStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -32,6 +32,7 @@ export default function Touchable({
 
   return (
     <ShrinkingPressable
+      {...props}
       role={role}
       aria-label={label}
       aria-checked={checked}
@@ -40,9 +41,7 @@ export default function Touchable({
       onPressIn={() => scaleTo(MOTION.pressScale)}
       onPressOut={() => scaleTo(1)}
       style={[styles.target, style, disabled && styles.disabled, pressStyle]}
-    >
-      {children}
-    </ShrinkingPressable>
+    />
   );
 }
 

@@ -1,10 +1,10 @@
 import { MIN_PLANNED_KCAL, SLOTS } from './meal.js';
-import { sumOfPortions } from './portions.js';
+import { sumNutrients } from './nutrients.js';
 
-/** The slots and targets left to plan after the eaten meals, or null when nothing is left. */
-export function restOfDay(targets, eatenMeals) {
-  const eaten = sumOfPortions(eatenMeals);
-  const slots = SLOTS.filter((slot) => !eatenMeals.some((meal) => meal.slot === slot));
+/** The slots and targets left to plan after these log entries, or null when nothing is left. */
+export function restOfDay(targets, entries) {
+  const eaten = sumNutrients(entries.map((entry) => entry.nutrients));
+  const slots = SLOTS.filter((slot) => !entries.some((entry) => entry.slot === slot));
   const left = (key) => Math.max(0, Math.round(targets[key] - eaten[key]));
 
   if (slots.length === 0 || left('kcal') < MIN_PLANNED_KCAL * slots.length) return null;

@@ -23,7 +23,8 @@ export function numberFormats(language, t) {
     maximumFractionDigits: 2,
   });
   const percent = new Intl.NumberFormat(language, { style: 'percent' });
-  const groupMark = decimal.format(10_000)[2];
+  // The keypad follows the phone's region, whatever language the app is in.
+  const groupMark = new Intl.NumberFormat().format(10_000)[2];
 
   /** A plural message. It shows its count as `%{number}`, written the language's way. */
   const count = (key, value) => t(key, { count: value, number: decimal.format(value) });

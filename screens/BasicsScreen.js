@@ -3,7 +3,6 @@ import BasicsForm from '../components/profile/BasicsForm.js';
 import DailyCalories from '../components/profile/DailyCalories.js';
 import SaveFormButton from '../components/profile/SaveFormButton.js';
 import { useBasicsForm } from '../components/profile/useBasicsForm.js';
-import { useSaveOnLeave } from '../components/profile/useSaveOnLeave.js';
 import Screen from '../components/Screen.js';
 import Text from '../components/Text.js';
 import { useI18n } from '../contexts/AppContext.js';
@@ -11,7 +10,6 @@ import { useI18n } from '../contexts/AppContext.js';
 export default function BasicsScreen() {
   const { t } = useI18n();
   const form = useBasicsForm();
-  useSaveOnLeave(form.save);
 
   const footer = (
     <>

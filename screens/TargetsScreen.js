@@ -5,7 +5,6 @@ import Callout from '../components/Callout.js';
 import Header from '../components/Header.js';
 import NumberField from '../components/NumberField.js';
 import SaveFormButton from '../components/profile/SaveFormButton.js';
-import { useSaveOnLeave } from '../components/profile/useSaveOnLeave.js';
 import { useTargetsForm } from '../components/profile/useTargetsForm.js';
 import Row from '../components/Row.js';
 import Screen from '../components/Screen.js';
@@ -17,7 +16,6 @@ export default function TargetsScreen() {
   const { t } = useI18n();
   const profile = useAppState((state) => state.profile);
   const form = useTargetsForm();
-  useSaveOnLeave(form.save);
 
   return (
     <Screen header={<Header title={t('targets.title')} />} footer={<SaveFormButton form={form} />}>

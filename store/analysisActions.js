@@ -58,16 +58,24 @@ export function analysisActions({ get, set, services: { api, photos }, database,
     return analysis.id;
   }
 
-  function retryAnalysis(id) {
+  function attemptAgain(id) {
     return actions.runJob('analysis', async (signal) =>
       attempt(await database.read((sql) => findAnalysis(sql, id)), signal),
     );
   }
 
+  // A second failure leaves its row or card looking as it did, so a notice tells of it.
+  async function retryAnalysis(id) {
+    const resultId = await attemptAgain(id);
+    const failure = get().analysisFailure;
+    if (failure) actions.notify({ error: failure.code });
+    return resultId;
+  }
+
   function analyzeDraft() {
     const { draft, analysisFailure: failure } = get();
     const inputText = draft.trim();
-    if (failure?.canRetry && failure.inputText === inputText) return retryAnalysis(failure.id);
+    if (failure?.canRetry && failure.inputText === inputText) return attemptAgain(failure.id);
     return actions.runJob('analysis', (signal) =>
       attempt(newAnalysis({ mode: 'text', inputText }), signal),
     );

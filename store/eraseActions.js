@@ -10,17 +10,20 @@ export function eraseActions({ set, services: { photos }, database, actions }) {
     }
   }
 
-  async function eraseEverywhere() {
-    const remains = [];
-    if (!(await actions.revokeEveryShare())) remains.push('shares');
-    if (!(await actions.removeHealthSamples())) remains.push('health');
-    if (remains.length === 0) await erasePhoneData();
-    return remains;
+  async function eraseEverywhere(mayRemain) {
+    if (!(await actions.revokeEveryShare()) && !mayRemain.includes('shares')) return 'shares';
+    if (!(await actions.removeHealthSamples()) && !mayRemain.includes('health')) return 'health';
+    await erasePhoneData();
+    return null;
   }
 
-  return {
-    erasePhoneData,
-    /** Resolves to what could not be removed. The phone's own data then stays, for the user to decide. */
-    eraseEverything: () => actions.runJob('erase', eraseEverywhere, { canCancel: false }),
-  };
+  /**
+   * Stops at the first thing that cannot be removed, 'shares' or 'health', and resolves to it.
+   * It goes on past those that the user has agreed `mayRemain`.
+   */
+  function eraseEverything(mayRemain = []) {
+    return actions.runJob('erase', () => eraseEverywhere(mayRemain), { canCancel: false });
+  }
+
+  return { erasePhoneData, eraseEverything };
 }

@@ -1,7 +1,7 @@
 import { MAX_PLANNED_KCAL, MIN_PLANNED_KCAL, SLOT_SHARES } from '@bilberry/domain/meal.js';
 import { restOfDay } from '@bilberry/domain/restOfDay.js';
 import { dailyProteinG } from '@bilberry/domain/targets.js';
-import { listMeals } from '../database/meals.js';
+import { listEntriesOn } from '../database/logEntries.js';
 import { errorCode } from './errorCode.js';
 
 /** Asking the server for meals. Only a generation that fully succeeds uses the plan quota. */
@@ -23,11 +23,9 @@ export function generationActions({ get, set, services: { api }, database, actio
   }
 
   async function planRestOfDay({ date, country }, signal) {
-    const planned = await database.read((sql) => listMeals(sql, date));
-    const rest = restOfDay(
-      dailyTargets(),
-      planned.filter((meal) => meal.consumed),
-    );
+    const entries = await database.read((sql) => listEntriesOn(sql, date));
+    const eatenMeals = entries.filter((entry) => entry.sourceType === 'meal');
+    const rest = restOfDay(dailyTargets(), eatenMeals);
     if (!rest) return actions.notify({ message: 'plan.nothingLeft' });
 
     const { meals, unfilled } = await api.planDay(

@@ -37,7 +37,7 @@ export async function type(label, text) {
 }
 
 export async function switchOn(name) {
-  await fireEventAsync(await screen.findByRole('switch', { name }), 'valueChange', true);
+  await fireEventAsync(await screen.findByLabelText(name), 'valueChange', true);
 }
 
 /** Starts the app on a phone, with whatever that phone has stored. */

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { anAnalysis, anItem } from '../../test/foods.js';
-import { openResult, tap, type } from '../../test/renderApp.js';
+import { openResult, tap, type, user } from '../../test/renderApp.js';
 
 const eggs = anItem({ name: 'Eggs', quantity: 2, unit: 'piece', state: 'boiled', kcal: 140 });
 const toast = anItem({ name: 'Toast', unit: 'slice', grams: 30, assumed: true, kcal: 80 });
@@ -117,6 +117,20 @@ test('a result can be logged to an earlier day', async () => {
   await screen.findByText('Logged as dinner');
   const [entry] = await queries.recentEntries(`${today.slice(0, 7)}-01`);
   expect(entry).toMatchObject({ slot: 'dinner', date: expect.stringMatching(/-15$/) });
+});
+
+test('the chosen slot outlasts the keyboard', async () => {
+  await openResult(breakfast);
+  await tap('Choose meal and day');
+  const [otherSlot] = screen.getAllByRole('radio', { checked: false });
+  await user.press(otherSlot);
+  await tap('Close');
+  const chosen = screen.getByText(/^Log as/).props.children;
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+
+  expect(screen.getByText(chosen)).toBeOnTheScreen();
 });
 
 test('benefits stay locked until the user has Premium', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 import { openTab, renderApp, restart, switchOn, tap, type } from '../../test/renderApp.js';
 
 async function openSettings(options) {
@@ -7,14 +8,25 @@ async function openSettings(options) {
   return app;
 }
 
-test('a changed goal is kept when the user goes back', async () => {
+test('a changed goal changes the calorie target', async () => {
   await openSettings();
 
   await tap('Goal and body');
   await tap('Gain', 'radio');
-  await tap('Back');
+  await tap('Save');
 
   expect(await screen.findByText('2,376 kcal')).toBeOnTheScreen();
+});
+
+test('going back from a changed form asks before it drops the change', async () => {
+  await openSettings();
+  await tap('Daily targets');
+  await type('Calories', '1800');
+
+  await tap('Back');
+  await tap('Discard');
+
+  expect(await screen.findByText('2,076 kcal')).toBeOnTheScreen();
 });
 
 test('a typed calorie target takes over from the formula', async () => {
@@ -54,7 +66,7 @@ test('a refused health permission leaves the toggle off, with a notice', async (
   await switchOn('Health sync');
 
   expect(await screen.findByText(/permission was refused/)).toBeOnTheScreen();
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
 });
 
 test('a build that takes no money says so on the Paywall', async () => {

@@ -71,6 +71,16 @@ test('sending failed text again finishes its entry in History', async () => {
   expect(await history()).toMatchObject([{ status: 'done' }]);
 });
 
+test('a retry that fails again says so', async () => {
+  const { analyze, actions, server, state } = await startStore();
+  server.fail('POST /analyze', 'busy');
+  await analyze();
+
+  await actions.retryAnalysis(state().analysisFailure.id);
+
+  expect(state().notice).toMatchObject({ error: 'busy' });
+});
+
 test('a cancelled analysis leaves nothing in History', async () => {
   const { state, finished, history } = await startSlowAnalysis();
 

@@ -60,6 +60,15 @@ test('generating again plans only what remains of the day', async () => {
   });
 });
 
+test('an eaten meal still counts after it is removed from the plan', async () => {
+  const { actions, breakfast, plan, server } = await eatBreakfast();
+  await actions.removeMeal(breakfast);
+
+  await plan();
+
+  expect(server.bodiesSentTo('POST /plan').at(-1).slots).not.toContain('breakfast');
+});
+
 test('a day that is all eaten is not sent for planning', async () => {
   const { actions, plan, server } = await startStore();
   for (const meal of (await plan()).meals) await actions.toggleConsumed(meal);

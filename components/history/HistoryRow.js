@@ -25,11 +25,16 @@ export default function HistoryRow({ summary }) {
   const [isSwiping, setSwiping] = useState(false);
   const today = useAppState((state) => state.today);
   const { id, mode, status, error, title, inputText, photo, kcal, createdAt } = summary;
+  const remove = () => deleteAnalysis(id);
 
   return (
-    <SwipeToDelete onDelete={() => deleteAnalysis(id)} onSwipingChange={setSwiping}>
+    <SwipeToDelete onDelete={remove} onSwipingChange={setSwiping}>
       <Card>
-        <Touchable onPress={() => !isSwiping && navigation.navigate('Result', { id })}>
+        <Touchable
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={remove}
+          onPress={() => !isSwiping && navigation.navigate('Result', { id })}
+        >
           <Row gap="md">
             <Thumbnail photo={photo} {...tileOf(summary)} />
             <Column grow>

@@ -12,9 +12,9 @@ export default function DailyCalories({ form: { profile, year, isValid } }) {
   const { t, format } = useI18n();
   const amount = format.nutrient('kcal', targetsFor(profile, year).kcal);
   return (
-    <Row style={styles.line}>
+    <Row aria-live="polite" style={styles.line}>
       <Icon name="fire" color={NUTRIENT_LOOK.kcal.color} />
-      <Text type="strong" aria-live="polite" maxFontSizeMultiplier={TEXT_GROWTH.bounded}>
+      <Text type="strong" style={styles.words} maxFontSizeMultiplier={TEXT_GROWTH.bounded}>
         {isValid ? t('profile.aDay', { amount }) : t('profile.checkFigures')}
       </Text>
     </Row>
@@ -22,5 +22,6 @@ export default function DailyCalories({ form: { profile, year, isValid } }) {
 }
 
 const styles = StyleSheet.create({
+  words: { flexShrink: 1 },
   line: { justifyContent: 'center' },
 });

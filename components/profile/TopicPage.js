@@ -1,5 +1,6 @@
 import { MAX_OWN_WORDS_LENGTH, splitOwnWords } from '@bilberry/domain/restrictions.js';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useActions, useAppState, useI18n } from '../../contexts/AppContext.js';
 import Button from '../Button.js';
 import Field from '../Field.js';
@@ -9,11 +10,11 @@ import Screen from '../Screen.js';
 import AthleteChoice from './AthleteChoice.js';
 import TopicChips from './TopicChips.js';
 import { topics } from './topics.js';
-import { useSaveOnLeave } from './useSaveOnLeave.js';
 
 /** One optional page of the profile. Words left in the field count as added, however it is left. */
 export default function TopicPage({ topic, header, doneLabel, skipLabel = doneLabel, onDone }) {
   const { t } = useI18n();
+  const navigation = useNavigation();
   const { addToProfile } = useActions();
   const isUnanswered = useAppState(
     ({ profile }) => topic !== 'athlete' && profile[topic].length === 0,
@@ -32,7 +33,7 @@ export default function TopicPage({ topic, header, doneLabel, skipLabel = doneLa
     if (await addTyped()) onDone();
   }
 
-  useSaveOnLeave(addTyped);
+  useEffect(() => navigation.addListener('beforeRemove', addTyped));
 
   return (
     <Screen

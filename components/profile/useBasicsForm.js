@@ -44,6 +44,7 @@ export function useBasicsForm() {
     typed,
     units,
     isValid,
+    isChanged: !isValid || Object.keys(changes).some((key) => changes[key] !== stored[key]),
     type,
     changeUnits,
     choose: (choice) => setChoices({ ...choices, ...choice }),

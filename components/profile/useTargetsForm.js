@@ -54,8 +54,9 @@ export function useTargetsForm() {
   return {
     fields,
     isValid,
+    isChanged: Object.keys(typed).length > 0,
     type: (key, text) => setTyped({ ...typed, [key]: text }),
-    save: () => isValid && changeProfile(changes()),
+    save: () => changeProfile(changes()),
     reset,
   };
 }

@@ -6,12 +6,13 @@ import ListRow from '../ListRow.js';
 
 export default function DeleteDataRow() {
   const { t } = useI18n();
-  const { eraseEverything, erasePhoneData } = useActions();
-  const [isAsking, setAsking] = useState(false);
-  const [remains, setRemains] = useState([]);
+  const { eraseEverything } = useActions();
+  // While the dialog is up, this lists what is known to remain if the user goes on.
+  const [remains, setRemains] = useState(null);
 
   async function erase() {
-    setRemains((await eraseEverything()) ?? []);
+    const obstacle = await eraseEverything(remains);
+    if (obstacle) setRemains([...remains, obstacle]);
   }
 
   return (
@@ -20,20 +21,13 @@ export default function DeleteDataRow() {
         icon="trash-can-outline"
         tone="caution"
         label={t('settings.deleteAll')}
-        onPress={() => setAsking(true)}
+        onPress={() => setRemains([])}
       />
-      {isAsking && (
+      {remains && (
         <ConfirmDialog
-          question="ask.deleteAll"
+          question={remains.length === 0 ? 'ask.deleteAll' : 'ask.deleteAnyway'}
           onConfirm={erase}
-          onClose={() => setAsking(false)}
-        />
-      )}
-      {remains.length > 0 && (
-        <ConfirmDialog
-          question="ask.deleteAnyway"
-          onConfirm={erasePhoneData}
-          onClose={() => setRemains([])}
+          onClose={() => setRemains(null)}
         >
           {remains.map((what) => (
             <Callout

@@ -8,6 +8,9 @@ function subscribe(onChange) {
   return () => listeners.forEach((listener) => listener.remove());
 }
 
-export function useKeyboardShown() {
-  return useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+/** Zero while the keyboard is down. */
+export function useKeyboardHeight() {
+  return useSyncExternalStore(subscribe, () =>
+    Keyboard.isVisible() ? Keyboard.metrics().height : 0,
+  );
 }
