@@ -46,6 +46,9 @@ export async function toMeal(recipe, request, pipeline) {
     lookUpFoods(recipe.ingredients, pipeline),
     adviceOn(recipe, request, pipeline),
   ]);
+  // A busy provider is no reason to keep salt or water out of the next recipe.
+  const outage = missed.find(({ error }) => error.code === 'busy');
+  if (outage) throw outage.error;
   const unknownFoods = missed.map(({ name }) => name);
   if (unknownFoods.length > 0) throw new RefusedRecipe('failed', unknownFoods);
 

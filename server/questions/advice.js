@@ -23,8 +23,9 @@ and null for ok.
 foods, and none for the others. medication is the entry, copied exactly. text is one short \
 sentence that names the food and the effect. Never advise on a dose.
 - benefits: up to three well-established benefits of these foods, each under twelve words and \
-naming the food and the nutrient behind it. Give fewer, or none, for food with little to offer. \
-No figures and no cures. Never mention the person's diets, allergens or medications here.
+naming the food and the nutrient behind it. Give fewer, or none, for food with little to offer \
+or that you warn of. No amounts and no cures. Never mention the person's diets, allergens or \
+medications here.
 - suggestions: ${input.mode === 'fridge' ? FRIDGE_SUGGESTIONS : 'empty.'}
 
 ${restrictionMeanings(input)}`;

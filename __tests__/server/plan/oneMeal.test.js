@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { mealSchema } from '@bilberry/domain/meal.js';
-import { inTurn } from '../../../test/fakeProvider.js';
+import { httpAnswer, inTurn } from '../../../test/fakeProvider.js';
 import { aRecipe, gramsOfFood, per100g, someFacts } from '../../../test/modelReplies.js';
 import { startServer } from '../../../test/startServer.js';
 
@@ -57,4 +57,11 @@ test('a recipe that cannot reach the calories is not served', async (t) => {
   const server = await startServer(t, { facts: someFacts({ per100g: per100g({ kcal: 1 }) }) });
 
   assert.equal((await server.planMeal()).body.code, 'unreadableReply');
+});
+
+test('a provider that refuses the facts is reported as busy, with no new recipe', async (t) => {
+  const server = await startServer(t, { facts: httpAnswer(429, 'insufficient_quota') });
+
+  assert.equal((await server.planMeal()).body.code, 'busy');
+  assert.equal(server.provider.callsTo('recipe').length, 1);
 });
