@@ -1,4 +1,5 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { translatorFor } from '../i18n/translatorFor.js';
@@ -21,24 +22,26 @@ export function useTheme() {
 }
 
 /**
- * The answer to one of the store's queries, read again after every write. It is undefined until
- * the first answer comes. A failed read goes to the error boundary.
+ * The answer to one of the store's queries, or undefined until the first one comes. It is read
+ * when its screen comes to the front, and after every write while it is there. A failed read goes
+ * to the error boundary.
  */
 export function useQuery(name, input) {
-  const query = useContext(AppContext).queries[name];
-  const revision = useAppState((state) => state.revision);
+  const { queries, state } = useContext(AppContext);
   const [outcome, setOutcome] = useState({});
 
-  useEffect(() => {
-    let isWanted = true;
-    query(input).then(
-      (answer) => isWanted && setOutcome({ answer }),
-      (error) => isWanted && setOutcome({ error }),
-    );
-    return () => {
-      isWanted = false;
-    };
-  }, [query, input, revision]);
+  // The database answers in turn, so an older answer never overtakes a newer one.
+  useFocusEffect(
+    useCallback(() => {
+      const read = () =>
+        queries[name](input).then(
+          (answer) => setOutcome({ answer }),
+          (error) => setOutcome({ error }),
+        );
+      read();
+      return state.subscribe((now, before) => now.revision !== before.revision && read());
+    }, [queries, state, name, input]),
+  );
 
   if (outcome.error) throw outcome.error;
   return outcome.answer;

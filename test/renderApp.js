@@ -56,10 +56,11 @@ export function goOffline(phone) {
 }
 
 /** Opens the app past onboarding. `before` gets the result of `startStore`, to give the user a past. */
-export async function renderApp({ before, ...options } = {}) {
+export async function renderApp({ before, tab, ...options } = {}) {
   const store = await startStore(options);
   await before?.(store);
   await launch(store.phone);
+  if (tab) await openTab(tab);
   return store;
 }
 

@@ -5,17 +5,12 @@ import {
   analyzeButton,
   analyzeText,
   goOffline,
-  openTab,
   renderApp,
   tap,
   type,
 } from '../../test/renderApp.js';
 
-async function openAnalyze(options) {
-  const app = await renderApp(options);
-  await openTab('Analyze');
-  return app;
-}
+const openAnalyze = (options) => renderApp({ ...options, tab: 'Analyze' });
 
 test('before the first analysis a line names the provider', async () => {
   await openAnalyze();

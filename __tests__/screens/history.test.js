@@ -2,13 +2,9 @@ import { analysisShare, shareLink } from '@bilberry/domain/shares.js';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { aMeal, anAnalysis } from '../../test/foods.js';
 import { camera } from '../../test/native/camera.js';
-import { goOffline, openTab, renderApp, tap, type } from '../../test/renderApp.js';
+import { goOffline, renderApp, tap, type } from '../../test/renderApp.js';
 
-async function openHistory(options) {
-  const app = await renderApp(options);
-  await openTab('History');
-  return app;
-}
+const openHistory = (options) => renderApp({ ...options, tab: 'History' });
 
 const withOneResult = { before: ({ addResult }) => addResult() };
 

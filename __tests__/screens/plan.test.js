@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { aMeal, anIngredient } from '../../test/foods.js';
-import { goOffline, openTab, renderApp, tap, type } from '../../test/renderApp.js';
+import { goOffline, renderApp, tap, type } from '../../test/renderApp.js';
 
-async function openPlan(options) {
-  const app = await renderApp(options);
-  await openTab('Plan');
-  return app;
-}
+const openPlan = (options) => renderApp({ ...options, tab: 'Plan' });
 
 const withPlan = { before: ({ plan }) => plan() };
 

@@ -2,11 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Switch } from 'react-native';
 import { openTab, renderApp, restart, switchOn, tap, type } from '../../test/renderApp.js';
 
-async function openSettings(options) {
-  const app = await renderApp(options);
-  await openTab('Settings');
-  return app;
-}
+const openSettings = (options) => renderApp({ ...options, tab: 'Settings' });
 
 test('a changed goal changes the calorie target', async () => {
   await openSettings();

@@ -6,36 +6,27 @@ import { useState } from 'react';
 import { useActions, useI18n } from '../../contexts/AppContext.js';
 import { returnToTab } from '../../navigation/returnToTab.js';
 import Appear from '../Appear.js';
-import Card from '../Card.js';
-import ComplianceSection from '../food/ComplianceSection.js';
 import FoodFootnote from '../food/FoodFootnote.js';
 import FoodPhoto from '../food/FoodPhoto.js';
 import NutrientCards from '../food/NutrientCards.js';
-import NutrientTable from '../food/NutrientTable.js';
 import PortionPicker from '../food/PortionPicker.js';
 import SafetyAlerts from '../food/SafetyAlerts.js';
-import SentenceRows from '../food/SentenceRows.js';
 import { useSafety } from '../food/useSafety.js';
 import Screen from '../Screen.js';
 import Section from '../Section.js';
 import Text from '../Text.js';
 import { useOnce } from '../useOnce.js';
-import { usePaywall } from '../usePaywall.js';
-import BenefitsSection from './BenefitsSection.js';
-import DeleteResultButton from './DeleteResultButton.js';
 import ItemList from './ItemList.js';
 import LogBar from './LogBar.js';
+import ResultDetails from './ResultDetails.js';
 import ResultHeader from './ResultHeader.js';
 import ServingsRow from './ServingsRow.js';
-import SustainabilitySection from './SustainabilitySection.js';
-import TypedTextSection from './TypedTextSection.js';
 import UnreadCallout from './UnreadCallout.js';
 
 export default function ResultPage({ analysis }) {
   const { t, format } = useI18n();
   const navigation = useNavigation();
   const { logResult } = useActions();
-  const { openPaywall } = usePaywall();
   const safety = useSafety(analysis);
   const [portion, setPortion] = useState(100);
   const [ticked, setTicked] = useState([]);
@@ -101,19 +92,7 @@ export default function ResultPage({ analysis }) {
         </Appear>
       )}
       <FoodFootnote model={analysis.model} />
-      {analysis.suggestions.length > 0 && (
-        <Section title={t('result.suggestions')}>
-          <Card holdsRows>
-            <SentenceRows icon="chef-hat" sentences={analysis.suggestions} />
-          </Card>
-        </Section>
-      )}
-      <ComplianceSection food={analysis} compliance={safety.compliance} />
-      <NutrientTable nutrients={nutrients} onUnlock={openPaywall} />
-      <BenefitsSection analysis={analysis} onUnlock={openPaywall} />
-      <SustainabilitySection analysis={analysis} />
-      {analysis.inputText && <TypedTextSection text={analysis.inputText} />}
-      <DeleteResultButton id={analysis.id} />
+      <ResultDetails analysis={analysis} nutrients={nutrients} compliance={safety.compliance} />
     </Screen>
   );
 }
