@@ -53,10 +53,12 @@ export function markLabels(allTokens) {
         : token,
     );
   const marked = [];
+  let lastWord;
   for (let at = 0; at < tokens.length; at += marked.at(-1).length ?? 1) {
     const ahead = tokens.slice(at, at + MOST_TOKENS_IN_A_BASIS);
-    const before = marked.findLast((token) => !isBreak(token) && !is('notAmount')(token));
-    marked.push({ ...ahead[0], ...(figureAt(ahead, is('figure')(before)) ?? basisAt(ahead)) });
+    const token = { ...ahead[0], ...(figureAt(ahead, is('figure')(lastWord)) ?? basisAt(ahead)) };
+    marked.push(token);
+    if (!isBreak(token) && !is('notAmount')(token)) lastWord = token;
   }
   return marked;
 }
