@@ -32,8 +32,9 @@ export default function SearchableList({
         <FlashList
           data={items}
           renderItem={({ item }) => <View style={styles.row}>{drawItem(item)}</View>}
-          ListEmptyComponent={search.trim() ? noMatch : whenEmpty}
-          ListEmptyComponentStyle={styles.empty}
+          ListEmptyComponent={
+            <View style={styles.empty}>{search.trim() ? noMatch : whenEmpty}</View>
+          }
           onEndReached={onEndReached}
           contentContainerStyle={{ paddingBottom: insets.bottom }}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -15,7 +15,8 @@ import SwipeToDelete from './SwipeToDelete.js';
 
 function tileOf({ mode, status, createdAt }) {
   if (status === 'failed') return { icon: 'alert-circle-outline', color: FAILED_TILE };
-  return mode === 'shared' ? { icon: 'qrcode' } : SLOT_LOOK[slotAt(new Date(createdAt))];
+  if (mode === 'shared') return { icon: 'qrcode' };
+  return { icon: 'silverware-fork-knife', color: SLOT_LOOK[slotAt(new Date(createdAt))].color };
 }
 
 export default function HistoryRow({ summary }) {
