@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { withItemGrams, withItemRemoved, withServings } from '@bilberry/domain/corrections.js';
 import { atPortion, PORTIONS } from '@bilberry/domain/portions.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { anAnalysis, anItem } from '../../test/foods.js';
 
 const SEEDED = { seed: 7, numRuns: 200 };
