@@ -24,11 +24,11 @@ const UNTRANSPILED_PACKAGES = [
   'yocto-queue',
 ];
 
-function project(platform) {
+function project(platform, folders) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: APP_TESTS.map((folder) => `<rootDir>/__tests__/${folder}/**/*.test.js`),
+    testMatch: folders.map((folder) => `<rootDir>/__tests__/${folder}/**/*.test.js`),
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupJest.js'],
@@ -40,4 +40,8 @@ function project(platform) {
   };
 }
 
-export default { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+// The tests of the build cover both platforms at once, so they run only once.
+export default {
+  projects: [project('ios', [...APP_TESTS, 'build']), project('android', APP_TESTS)],
+  testTimeout: 60_000,
+};

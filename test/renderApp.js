@@ -25,11 +25,11 @@ export const user = userEvent.setup();
 
 /** Presses a control as soon as it is on the screen and enabled. */
 export async function tap(name, role = 'button') {
-  await user.press(await screen.findByRole(role, { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function openTab(name) {
-  await user.press(await screen.findByTestId(`tab-${name}`));
+  await fireEventAsync.press(await screen.findByTestId(`tab-${name}`));
 }
 
 export async function type(label, text) {
@@ -72,7 +72,7 @@ export const analyzeButton = () => screen.getAllByRole('button', { name: 'Analyz
 export async function analyzeText(text) {
   await openTab('Analyze');
   await type('What did you eat?', text);
-  await user.press(analyzeButton());
+  await fireEventAsync.press(analyzeButton());
 }
 
 export async function openResult(analysis, options) {

@@ -1,17 +1,18 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperDefaults } from 'react-native-paper';
 import { FRUITS, SCHEMES, STATUS_FILLS, TINT, tint } from './colors.js';
 import { FONT } from './tokens.js';
 
-function paperTheme(base, colors) {
+function paperTheme(isDark, colors) {
   const { page, card, border, text, secondary, accent, caution, scrim } = colors;
   return {
-    ...base,
+    ...PaperDefaults,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: FONT.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
+      ...PaperDefaults.colors,
       primary: accent,
       onPrimary: page,
       primaryContainer: tint(accent, TINT.badge),
@@ -53,7 +54,7 @@ function createTheme(scheme, fruit) {
     scheme,
     colors,
     fills: { ...colors, ...STATUS_FILLS },
-    paper: paperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors),
+    paper: paperTheme(isDark, colors),
     navigation: navigationTheme(isDark ? DarkTheme : DefaultTheme, colors),
   };
 }
