@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
 import { anAnalysis, anItem } from '../../test/foods.js';
 import { openResult, tap, type, user } from '../../test/renderApp.js';
 
@@ -171,15 +171,13 @@ test('a medicine that no rule covers is shown as not checked', async () => {
   expect(screen.getByText('Not checked: Foozol')).toBeOnTheScreen();
 });
 
-if (Platform.OS === 'android') {
-  test('the back button closes a sheet before it leaves the screen', async () => {
-    const listen = jest.spyOn(BackHandler, 'addEventListener');
-    await openResult(breakfast);
-    await tap('Eggs');
-    const [, pressBack] = listen.mock.lastCall;
+test("Android's back button closes a sheet before it leaves the screen", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await openResult(breakfast);
+  await tap('Eggs');
+  const [, pressBack] = listen.mock.lastCall;
 
-    await act(async () => pressBack());
+  await act(async () => pressBack());
 
-    expect(screen.getByLabelText('Rename Eggs on toast')).toBeOnTheScreen();
-  });
-}
+  expect(screen.getByLabelText('Rename Eggs on toast')).toBeOnTheScreen();
+});
