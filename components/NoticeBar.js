@@ -8,7 +8,8 @@ import Text from './Text.js';
 import { useAnnouncement } from './useAnnouncement.js';
 import { useKeyboardHeight } from './useKeyboardHeight.js';
 
-const FOOTER_HEIGHT = SIZE.button + SPACE.xxl;
+// Clears the tallest footer that is up while a notice shows, which is the Result's.
+const FOOTER_HEIGHT = SIZE.button + SIZE.touch + SPACE.sm;
 
 function Notice({ notice: { error, message, isSuccess, onUndo } }) {
   const { t } = useI18n();

@@ -32,7 +32,7 @@ export function numberFormats(language, t) {
   function nutrientNumber(key, value) {
     const unit = unitOf(key);
     if (unit === 'kcal') return roundTo(value, 0);
-    return roundForDisplay(unit === 'g' ? roundTo(value, 1) : value);
+    return unit === 'g' && value < 1 ? roundTo(value, 1) : roundForDisplay(value);
   }
 
   function measure(quantity, unit) {

@@ -33,8 +33,7 @@ export default function PlanScreen({ navigation, route: { params = {} } }) {
     }, [fetchMealImages, date, isOffline]),
   );
 
-  const showDay = (day) =>
-    navigation.setParams({ date: day === today ? undefined : day, country: undefined });
+  const showDay = (day) => navigation.setParams({ date: day === today ? undefined : day });
   const generate = () => withQuota('plansUsed', () => generatePlan({ date, country }));
 
   return (
@@ -47,7 +46,7 @@ export default function PlanScreen({ navigation, route: { params = {} } }) {
         value={country ? countryName(country, language) : t('common.off')}
         onPress={() => navigation.navigate('Country', { date: params.date, country })}
       />
-      {plan && <PlanMeals plan={{ ...plan, country }} onGenerate={generate} />}
+      {plan && <PlanMeals plan={plan} country={country} onGenerate={generate} />}
       {plan === null && (
         <>
           <EmptyState icon="chef-hat" title={t('plan.empty.title')} body={t('plan.empty.body')} />

@@ -19,6 +19,7 @@ test.each([
 
 test.each([
   ['kcal', 1234.5, '1,235 kcal'],
+  ['carbsG', 45.46, '45 g'],
   ['proteinG', 1.29, '1.3 g'],
   ['vitaminB12Mcg', 0.254, '0.25 µg'],
 ])('%s is rounded for display', (key, value, expected) => {

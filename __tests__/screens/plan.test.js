@@ -18,6 +18,16 @@ test('a country found by search goes into the request', async () => {
   expect(server.bodiesSentTo('POST /plan')).toMatchObject([{ country: 'MX' }]);
 });
 
+test('travel mode stays on for the next day', async () => {
+  await openPlan();
+  await tap('Travel mode');
+  await tap('Albania', 'radio');
+
+  await tap('Next day');
+
+  expect(screen.getByRole('button', { name: 'Travel mode' })).toHaveTextContent(/Albania/);
+});
+
 test('a slot that stayed empty says why', async () => {
   const { server } = await openPlan();
   server.answer('POST /plan', {

@@ -16,7 +16,7 @@ import MealCard from './MealCard.js';
 import PlanFailure from './PlanFailure.js';
 
 /** A day's meals, the slots that stayed empty, and what can be done with the whole plan. */
-export default function PlanMeals({ plan, onGenerate }) {
+export default function PlanMeals({ plan, country, onGenerate }) {
   const { t, format } = useI18n();
   const navigation = useNavigation();
   const { addMeal, deletePlan } = useActions();
@@ -26,7 +26,9 @@ export default function PlanMeals({ plan, onGenerate }) {
   const [asking, setAsking] = useState(null);
   const stopAsking = () => setAsking(null);
 
-  const add = (slot) => withQuota('plansUsed', () => addMeal(plan, slot));
+  // New meals come from the country that is chosen now.
+  const nextPlan = { ...plan, country };
+  const add = (slot) => withQuota('plansUsed', () => addMeal(nextPlan, slot));
   const describeSlot = (slot) => ({
     label: t(`slot.${slot}`),
     leading: <IconTile {...SLOT_LOOK[slot]} />,
@@ -42,7 +44,7 @@ export default function PlanMeals({ plan, onGenerate }) {
         {t('plan.total', total)}
       </Text>
       {plan.meals.map((meal, index) => (
-        <MealCard key={meal.id} plan={plan} meal={meal} order={index} />
+        <MealCard key={meal.id} plan={nextPlan} meal={meal} order={index} />
       ))}
       {plan.unfilled.map(({ slot, reason }) => (
         <Callout

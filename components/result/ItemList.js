@@ -5,6 +5,7 @@ import Column from '../Column.js';
 import IconButton from '../IconButton.js';
 import Row from '../Row.js';
 import Sheet from '../Sheet.js';
+import Text from '../Text.js';
 import { usePaywall } from '../usePaywall.js';
 import ItemForm from './ItemForm.js';
 import ItemRow from './ItemRow.js';
@@ -19,8 +20,8 @@ function Tick({ label, isTicked, onPress }) {
 }
 
 /** The items, each opening to its corrections. With `ticked`, each also has a checkbox. */
-export default function ItemList({ analysis: { id, items }, ticked, onTick }) {
-  const { format } = useI18n();
+export default function ItemList({ analysis: { id, items, servings }, ticked, onTick }) {
+  const { t, format } = useI18n();
   const { changeItemGrams, removeItem, restoreItem } = useActions();
   const { openPaywall } = usePaywall();
   const [openIndex, setOpenIndex] = useState(null);
@@ -42,6 +43,9 @@ export default function ItemList({ analysis: { id, items }, ticked, onTick }) {
 
   return (
     <Card holdsRows>
+      <Text type="badge" tone="secondary" align="center">
+        {servings === 1 ? t('result.tapToCorrect') : t('result.wholeRecipe')}
+      </Text>
       {items.map((item, index) => (
         <Row key={index} gap="xs">
           {ticked && (

@@ -14,7 +14,6 @@ import SafetyAlerts from '../food/SafetyAlerts.js';
 import { useSafety } from '../food/useSafety.js';
 import Screen from '../Screen.js';
 import Section from '../Section.js';
-import Text from '../Text.js';
 import { useOnce } from '../useOnce.js';
 import ItemList from './ItemList.js';
 import LogBar from './LogBar.js';
@@ -76,12 +75,7 @@ export default function ResultPage({ analysis }) {
           <ItemList analysis={analysis} ticked={ticked} onTick={toggleTick} />
         </Section>
       )}
-      {analysis.servings !== 1 && (
-        <Text type="label" tone="secondary" align="center">
-          {t('result.oneServingOf', { number: format.number(analysis.servings) })}
-        </Text>
-      )}
-      <NutrientCards nutrients={nutrients} />
+      <NutrientCards nutrients={nutrients} isOneServing={analysis.servings !== 1} />
       <Appear order={1}>
         <PortionPicker portion={portion} onChange={setPortion} />
       </Appear>
