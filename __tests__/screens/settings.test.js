@@ -29,7 +29,7 @@ test('a typed calorie target takes over from the formula', async () => {
   await openSettings();
 
   await tap('Daily targets');
-  await type('Calories', '1,800');
+  await type('Calories', '1800');
   await tap('Save');
 
   expect(await screen.findByText('1,800 kcal')).toBeOnTheScreen();
