@@ -23,9 +23,12 @@ export function shareActions({ services: { api }, database, write, actions }) {
     await write((sql) => eraseShare(sql, record.shareCode));
   }
 
-  async function revokeShare(record) {
-    await actions.runJob('share', () => revoke(record), { canCancel: false });
-    actions.notify({ message: 'shares.revoked' });
+  function revokeShare(record) {
+    async function revokeAndSaySo() {
+      await revoke(record);
+      actions.notify({ message: 'shares.revoked' });
+    }
+    return actions.runJob('share', revokeAndSaySo, { canCancel: false });
   }
 
   /** Resolves to whether every share is gone. */
