@@ -1,3 +1,4 @@
+import { codedError } from '../services/codedError.js';
 import { firstTables } from './migrations/001-firstTables.js';
 
 // Migration n takes the database to format n. Add new ones at the end; never edit a released one.
@@ -6,7 +7,7 @@ const MIGRATIONS = [firstTables];
 export async function migrate(sql, migrations = MIGRATIONS) {
   const { user_version: stored } = await sql.getFirstAsync('PRAGMA user_version');
   if (stored > migrations.length) {
-    throw Object.assign(new Error(`Format ${stored} is newer than this app.`), { code: 'tooNew' });
+    throw codedError('tooNew', `Format ${stored} is newer than this app.`);
   }
 
   for (let format = stored + 1; format <= migrations.length; format += 1) {

@@ -1,11 +1,12 @@
 import { isWithin } from './parseNumber.js';
 import { RANGES } from './profile.js';
+import { GRAMS_PER_UNIT } from './units.js';
 
 // Age, height and weight are kept in metric, and typed in either system.
 
 const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
-const KG_PER_POUND = 0.45359237;
+const KG_PER_POUND = GRAMS_PER_UNIT.lb / GRAMS_PER_UNIT.kg;
 
 export const BODY_FIELDS = { metric: ['age', 'cm', 'kg'], imperial: ['age', 'lb', 'ft', 'in'] };
 

@@ -39,6 +39,8 @@ export const NUTRIENTS = [
   { key: 'alcoholG', unit: 'g', group: 'other' },
 ];
 
+export const KCAL_PER_GRAM = { proteinG: 4, carbsG: 4, fatG: 9, alcoholG: 7 };
+
 function keysIn(...groups) {
   return NUTRIENTS.filter(({ group }) => groups.includes(group)).map(({ key }) => key);
 }

@@ -1,4 +1,4 @@
-import { amountOf } from './nutrients.js';
+import { amountOf, KCAL_PER_GRAM } from './nutrients.js';
 import { RANGES } from './profile.js';
 import { referenceIntakes } from './referenceIntakes.js';
 import { conditionsOf } from './safety/conditionsOf.js';
@@ -14,7 +14,6 @@ const ACTIVITY_FACTOR = {
 };
 const GOAL_KCAL = { lose: -500, maintain: 0, gain: 300 };
 const PROTEIN_G_PER_KG = { standard: 1.6, athlete: 2, modest: 0.6 };
-const KCAL_PER_G = { protein: 4, carbs: 4, fat: 9 };
 const SHARE_OF_ENERGY = { fat: 0.3, saturatedFat: 0.1, sugar: 0.18 };
 const FIBER_G_PER_1000_KCAL = 14;
 const SODIUM_LIMIT_MG = 2300;
@@ -43,12 +42,12 @@ function dailyKcal({ weightKg, heightCm, sex, activity, goal }, age) {
 
 export function splitEnergy(kcal, proteinG) {
   const fatKcal = kcal * SHARE_OF_ENERGY.fat;
-  const carbsKcal = Math.max(0, kcal - fatKcal - proteinG * KCAL_PER_G.protein);
+  const carbsKcal = Math.max(0, kcal - fatKcal - proteinG * KCAL_PER_GRAM.proteinG);
   return {
     kcal,
     proteinG,
-    carbsG: carbsKcal / KCAL_PER_G.carbs,
-    fatG: fatKcal / KCAL_PER_G.fat,
+    carbsG: carbsKcal / KCAL_PER_GRAM.carbsG,
+    fatG: fatKcal / KCAL_PER_GRAM.fatG,
     fiberG: (kcal / 1000) * FIBER_G_PER_1000_KCAL,
   };
 }
@@ -68,8 +67,8 @@ export function targetsFor(profile, year) {
       ...referenceIntakes({ sex: profile.sex, age, isPregnant }),
       sodiumMg: SODIUM_LIMIT_MG,
       cholesterolMg: CHOLESTEROL_LIMIT_MG,
-      saturatedFatG: (main.kcal * SHARE_OF_ENERGY.saturatedFat) / KCAL_PER_G.fat,
-      sugarG: (main.kcal * SHARE_OF_ENERGY.sugar) / KCAL_PER_G.carbs,
+      saturatedFatG: (main.kcal * SHARE_OF_ENERGY.saturatedFat) / KCAL_PER_GRAM.fatG,
+      sugarG: (main.kcal * SHARE_OF_ENERGY.sugar) / KCAL_PER_GRAM.carbsG,
     },
     manual: profile.manualTargets !== null,
   };

@@ -1,4 +1,5 @@
-const KCAL_PER_GRAM = { proteinG: 4, carbsG: 4, fatG: 9, alcoholG: 7 };
+import { KCAL_PER_GRAM } from '@bilberry/domain/nutrients.js';
+
 const MACROS = Object.keys(KCAL_PER_GRAM);
 const PARTS_OF = { carbsG: ['sugarG', 'fiberG'], fatG: ['saturatedFatG'] };
 const KJ_PER_KCAL = 4.184;
