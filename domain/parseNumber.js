@@ -20,7 +20,7 @@ function tidy(typed) {
 
 /**
  * Reads a number as people type it: "1,5", "1.5", "1½", "1/2", "٢٥٠". Gives NaN for anything else.
- * `groupMark` is the language's thousands separator, which settles what "1,200" means.
+ * `groupMark` is the phone's thousands separator, which settles what "1,200" means.
  */
 export function parseNumber(typed, groupMark) {
   const text = tidy(typed);

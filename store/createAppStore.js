@@ -53,7 +53,7 @@ export function createAppStore(services) {
   const database = createDatabase(services.storage);
   const state = createStore(() => initialState(services));
 
-  // A new revision makes the open screens run their queries again.
+  // A new revision makes the screen in front run its queries again.
   async function write(work) {
     const result = await database.write(work);
     state.setState(({ revision }) => ({ revision: revision + 1 }));

@@ -39,7 +39,7 @@ function Figure({ type, nutrient, amount, unit }) {
 }
 
 /** Calories and the three macros, each with its share of the day's target. */
-export default function NutrientCards({ nutrients, isOneServing = false }) {
+export default function NutrientCards({ nutrients, isPerServing = false }) {
   const { t, format } = useI18n();
   const targets = useAppState((state) => state.targets);
   const factsOf = (key) => ({
@@ -57,7 +57,7 @@ export default function NutrientCards({ nutrients, isOneServing = false }) {
           <Row wrap lineGap="none" style={styles.energy}>
             <Column style={styles.energyWords}>
               <Text type="strong">
-                {isOneServing ? t('result.perServing') : t('nutrient.kcal')}
+                {isPerServing ? t('result.perServing') : t('nutrient.kcal')}
               </Text>
               <Text type="note" tone="secondary">
                 {t('result.shareOfDay', { percent: format.percent(energy.share) })}

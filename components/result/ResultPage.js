@@ -75,7 +75,7 @@ export default function ResultPage({ analysis }) {
           <ItemList analysis={analysis} ticked={ticked} onTick={toggleTick} />
         </Section>
       )}
-      <NutrientCards nutrients={nutrients} isOneServing={analysis.servings !== 1} />
+      <NutrientCards nutrients={nutrients} isPerServing={analysis.servings !== 1} />
       <Appear order={1}>
         <PortionPicker portion={portion} onChange={setPortion} />
       </Appear>
